@@ -1,0 +1,117 @@
+import express from "express";
+import type { Logger } from "pino";
+import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
+import { createSmtpMailer } from "@/server/adapters/smtp-mailer";
+import { createServer } from "@/server/create-server";
+import { systemClock, type Clock } from "@/server/platform/clock";
+import { Database, openPool } from "@/server/platform/database";
+import type { Server } from "@/server/platform/server";
+import type { Services } from "@/server/services.interface";
+import { createDatabaseIfMissing } from "./database";
+import { devPage } from "./dev-page";
+import { loginsPanel } from "./samples/accounts.samples";
+import { checkoutPanel } from "./stand-ins/checkout-page";
+import { notificationPanel } from "./stand-ins/notification-panel";
+import {
+  catchMail,
+  Outbox,
+  outboxPanel,
+  type SentMessage,
+} from "./stand-ins/outbox";
+import { standInProvider } from "./stand-ins/payment-provider";
+import { prepareRecords, Records } from "./stand-ins/records";
+import { standInTopUpSupplier } from "./stand-ins/topup-supplier";
+
+export interface DevOptions {
+  databaseUrl: string;
+  port: number;
+  log: Logger;
+  publicUrl?: string;
+  appUrl?: string;
+  databasePoolSize?: number;
+  clock?: Clock;
+  onMessage?(message: SentMessage): void;
+  /** Lets a test replace or wrap stand-ins. */
+  replace?(services: Services): Partial<Services>;
+}
+
+export interface DevServer extends Server {
+  services: Services;
+  outbox: Outbox;
+  records<Value>(book: string): Records<Value>;
+}
+
+/** The real server, with a stand-in for everything outside it, and the /dev page. */
+export async function createDevServer(options: DevOptions): Promise<DevServer> {
+  const {
+    databaseUrl,
+    port,
+    log,
+    clock = systemClock,
+    databasePoolSize = 16,
+  } = options;
+  const { publicUrl = `http://localhost:${port}`, appUrl = publicUrl } =
+    options;
+  await createDatabaseIfMissing(databaseUrl);
+
+  const standInDb = new Database(openPool(databaseUrl, 3, log), clock);
+  await prepareRecords(standInDb);
+  const records: DevServer["records"] = (book) => new Records(standInDb, book);
+  const outbox = new Outbox(options.onMessage);
+  const mailCatcher = await catchMail(outbox);
+  const pages = express.Router();
+
+  const standIns: Services = {
+    settings: {
+      databaseUrl,
+      databasePoolSize,
+      publicUrl,
+      appUrl,
+      sessionSecret: "development session secret",
+      dataSecret: "development data secret",
+      trustedProxies: 0,
+    },
+    log,
+    clock,
+    pages,
+    mailer: createSmtpMailer(mailCatcher.url, "Somogo <bonjour@somogo.test>"),
+    sms: {
+      send: async ({ to, text }) => outbox.add({ channel: "sms", to, text }),
+    },
+    push: {
+      send: async ({ token }, { title, route }) =>
+        outbox.add({ channel: "push", to: token, text: `${title} → ${route}` }),
+    },
+    paymentProviders: Object.fromEntries(
+      PROVIDER_METHODS.map((method) => [
+        method,
+        standInProvider(method, records("checkouts"), publicUrl, clock),
+      ]),
+    ),
+    topUpSupplier: standInTopUpSupplier(records("topups")),
+  };
+  const services = { ...standIns, ...options.replace?.(standIns) };
+  const server = await createServer(services);
+
+  pages.use(
+    "/dev",
+    devPage([
+      loginsPanel,
+      outboxPanel(outbox),
+      checkoutPanel(records("checkouts"), port),
+      notificationPanel(server.platform),
+    ]),
+  );
+
+  return {
+    ...server,
+    services,
+    outbox,
+    records,
+    async close() {
+      await server.close();
+      mailCatcher.close();
+      await standInDb.pool.end();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import path from "node:path";
+import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
+import { authFeature } from "./features/auth/auth.routes";
+import { createCodes } from "./features/auth/codes.service";
+import { createSessions } from "./features/auth/sessions.service";
+import { notificationsFeature } from "./features/notifications/notifications.routes";
+import { paymentsFeature } from "./features/payments/payments.routes";
+import { purchasesFeature } from "./features/purchases/purchases.routes";
+import { Purchases } from "./features/purchases/purchases.service";
+import { systemFeature } from "./features/system/system.routes";
+import { topUpsFeature } from "./features/topups/topups.routes";
+import { createTopUps } from "./features/topups/topups.service";
+import { usersFeature } from "./features/users/users.routes";
+import { walletFeature } from "./features/wallet/wallet.routes";
+import { migrate } from "./platform/migrate";
+import type { Feature } from "./platform/platform.interface";
+import { assembleServer, openPlatform, type Server } from "./platform/server";
+import type { Services } from "./services.interface";
+
+export async function createServer(services: Services): Promise<Server> {
+  const { settings, clock, log, paymentProviders, topUpSupplier } = services;
+  await migrate(settings.databaseUrl, path.join(__dirname, "migrations"), log);
+  const platform = await openPlatform(settings, clock, log);
+
+  const providerMethods = PROVIDER_METHODS.filter(
+    (method) => paymentProviders[method],
+  );
+  const codes = createCodes(platform, services.mailer, services.sms);
+  const sessions = createSessions(platform);
+  const purchases = new Purchases(platform, paymentProviders);
+  const topUps =
+    topUpSupplier && createTopUps(platform, purchases, topUpSupplier);
+
+  const features: Feature[] = [
+    usersFeature(platform),
+    authFeature(platform, codes, sessions),
+    notificationsFeature(platform, services.push),
+    paymentsFeature(platform, paymentProviders, purchases),
+    purchasesFeature(platform, purchases),
+    walletFeature(platform, purchases, providerMethods.length > 0),
+    topUpsFeature(platform, topUps),
+  ];
+
+  return assembleServer(platform, sessions.authenticate, [
+    ...features,
+    systemFeature(platform, {
+      services: features.flatMap((feature) => feature.offers ?? []),
+      paymentMethods: [...providerMethods, "balance"],
+      signInMethods: services.sms ? ["phone", "email"] : ["email"],
+    }),
+    { pages: services.pages },
+  ]);
+}

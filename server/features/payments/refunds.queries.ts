@@ -1,0 +1,53 @@
+import type { Connection, Transaction } from "@/server/platform/database";
+import { sql } from "@/server/platform/sql";
+
+/** Gives false when the payment already has its refund. */
+export async function insertRefund(
+  tx: Transaction,
+  paymentId: string,
+  amount: number,
+): Promise<boolean> {
+  const inserted = await tx.run(sql`
+    insert into refunds (payment_id, amount, status, retry_at, created_at)
+    values (${paymentId}, ${amount}, 'pending', ${tx.now}::timestamptz + interval '1 minute', ${tx.now})
+    on conflict do nothing`);
+  return inserted > 0;
+}
+
+export function findPendingRefund(
+  connection: Connection,
+  paymentId: string,
+): Promise<object | undefined> {
+  return connection.first(
+    sql`select from refunds where payment_id = ${paymentId} and status = 'pending'`,
+  );
+}
+
+export async function handRefundToStaff(
+  connection: Connection,
+  paymentId: string,
+): Promise<void> {
+  await connection.run(
+    sql`update refunds set status = 'manual' where payment_id = ${paymentId} and status = 'pending'`,
+  );
+}
+
+export function markRefundDone(
+  tx: Transaction,
+  paymentId: string,
+  reference: string | undefined,
+): Promise<{ amount: number } | undefined> {
+  return tx.first(sql`
+    update refunds set status = 'done', reference = ${reference}, completed_at = ${tx.now}
+    where payment_id = ${paymentId} and status <> 'done' returning amount`);
+}
+
+/** The wait doubles with each try, up to an hour. */
+export function claimDueRefunds(tx: Transaction): Promise<{ id: string }[]> {
+  return tx.rows(sql`
+    update refunds set retry_at = ${tx.now}::timestamptz + least(${tx.now}::timestamptz - created_at, interval '1 hour')
+    where payment_id in (
+      select payment_id from refunds where status = 'pending' and retry_at <= ${tx.now}
+      limit 200 for update skip locked)
+    returning payment_id as id`);
+}

@@ -1,0 +1,191 @@
+import type {
+  Payment,
+  ProviderMethod,
+  Purpose,
+} from "@/contract/api/payments.contract";
+import type {
+  Purchase,
+  PurchaseDescription,
+} from "@/contract/api/purchases.contract";
+import type { Localized } from "@/contract/language";
+import type { Page, PageQuery } from "@/contract/page";
+import type { Connection, Transaction } from "@/server/platform/database";
+import { selectPage } from "@/server/platform/paging";
+import type { RequestKey } from "@/server/platform/route";
+import { sql } from "@/server/platform/sql";
+
+export interface PurchaseRow extends Omit<Purchase, "description"> {
+  seq: number;
+  userId: string;
+  description: Localized<PurchaseDescription>;
+  quiet: boolean;
+}
+
+export type NewPurchase = Pick<
+  PurchaseRow,
+  | "id"
+  | "userId"
+  | "purpose"
+  | "amount"
+  | "description"
+  | "quiet"
+  | "deadline"
+  | "createdAt"
+>;
+
+export const selectPurchases = sql`
+  select id, seq, user_id, purpose, amount, state, end_reason, description, quiet, deadline, payment_id,
+    method, receipt_no, codes, created_at, paid_at, sent_at, delivered_at, ended_at, refunded_at
+  from purchases`;
+
+/** A purchase joins its owner's lists once a payment starts or, if it is quiet, succeeds. */
+export const isListed = sql`(purchases.paid_at is not null or (purchases.payment_id is not null and not purchases.quiet))`;
+
+export function insertPurchase(
+  tx: Transaction,
+  purchase: NewPurchase,
+  requestKey: RequestKey | undefined,
+): void {
+  tx.queue(sql`
+    insert into purchases (id, user_id, purpose, amount, description, quiet, deadline, request_key, request_hash, created_at)
+    values (${purchase.id}, ${purchase.userId}, ${purchase.purpose}, ${purchase.amount}, ${purchase.description},
+      ${purchase.quiet}, ${purchase.deadline}, ${requestKey?.key}, ${requestKey?.hash}, ${purchase.createdAt})`);
+}
+
+export function findPurchase(
+  connection: Connection,
+  id: string,
+): Promise<PurchaseRow | undefined> {
+  return connection.first(sql`${selectPurchases} where id = ${id}`);
+}
+
+export function findPurchaseByKey(
+  connection: Connection,
+  userId: string,
+  key: string,
+): Promise<{ id: string; requestHash: string } | undefined> {
+  return connection.first(
+    sql`select id, request_hash from purchases where user_id = ${userId} and request_key = ${key}`,
+  );
+}
+
+/** Every change to a purchase, its payments or what it holds takes this lock first. */
+export function lockPurchase(
+  tx: Transaction,
+  id: string,
+): Promise<PurchaseRow | undefined> {
+  return tx.first(sql`${selectPurchases} where id = ${id} for no key update`);
+}
+
+export function lockPurchaseByRef(
+  tx: Transaction,
+  method: ProviderMethod,
+  providerRef: string,
+): Promise<PurchaseRow | undefined> {
+  return tx.first(sql`
+    ${selectPurchases}
+    where id = (select purchase_id from payments where provider_ref = ${providerRef} and method = ${method})
+    for no key update`);
+}
+
+/** Makes one buyer's reservations take turns, and gives their other unpaid ones, locked, oldest first. */
+export function lockOtherUnpaid(
+  tx: Transaction,
+  { id, userId }: { id: string; userId: string },
+  purpose: Purpose,
+): Promise<PurchaseRow[]> {
+  tx.queue(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
+  return tx.rows(sql`
+    ${selectPurchases}
+    where user_id = ${userId} and purpose = ${purpose} and paid_at is null and ended_at is null and id <> ${id}
+    order by seq for no key update`);
+}
+
+export function lockAllUnpaid(
+  tx: Transaction,
+  userId: string,
+): Promise<PurchaseRow[]> {
+  return tx.rows(sql`
+    ${selectPurchases} where user_id = ${userId} and state = 'awaiting_payment' order by seq for no key update`);
+}
+
+export function listLapsed(
+  connection: Connection,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return connection.rows(sql`
+    select id from purchases where state = 'awaiting_payment' and deadline <= ${now} order by deadline limit 2000`);
+}
+
+export function attachPayment(
+  tx: Transaction,
+  payment: Payment,
+  deadline: string,
+): void {
+  tx.queue(sql`
+    update purchases set payment_id = ${payment.id}, method = ${payment.method}, deadline = ${deadline}
+    where id = ${payment.targetId}`);
+}
+
+/** Writes a locked purchase's next state, and gives it back. */
+export function advancePurchase(
+  tx: Transaction,
+  purchase: PurchaseRow,
+  changes: Partial<PurchaseRow>,
+): PurchaseRow {
+  const next = { ...purchase, ...changes };
+  tx.queue(sql`
+    update purchases set state = ${next.state}, end_reason = ${next.endReason}, receipt_no = ${next.receiptNo},
+      codes = ${next.codes}, description = coalesce(${changes.description}, description),
+      paid_at = ${next.paidAt}, sent_at = ${next.sentAt}, delivered_at = ${next.deliveredAt},
+      ended_at = ${next.endedAt}, refunded_at = ${next.refundedAt},
+      check_at = ${tx.now}::timestamptz + interval '15 seconds'
+    where id = ${purchase.id}`);
+  return next;
+}
+
+/** The older the purchase, the longer the wait before the next look, up to ten minutes. */
+export function claimUndelivered(tx: Transaction): Promise<{ id: string }[]> {
+  return tx.rows(sql`
+    update purchases
+    set check_at = ${tx.now}::timestamptz + least((${tx.now}::timestamptz - paid_at) / 3, interval '10 minutes')
+    where id in (
+      select id from purchases where state in ('paid', 'sending') and check_at <= ${tx.now}
+      limit 200 for no key update skip locked)
+    returning id`);
+}
+
+export function listPurchases(
+  connection: Connection,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<PurchaseRow>> {
+  return selectPage(
+    connection,
+    page,
+    sql`${selectPurchases} where user_id = ${userId} and ${isListed}`,
+  );
+}
+
+export function listReceipts(
+  connection: Connection,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<PurchaseRow>> {
+  return selectPage(
+    connection,
+    page,
+    sql`${selectPurchases} where user_id = ${userId} and receipt_no is not null`,
+  );
+}
+
+/** Amounts, dates and receipt numbers stay; whatever names a person or a place goes. */
+export function anonymisePurchases(
+  tx: Transaction,
+  userId: string,
+  description: Localized<PurchaseDescription>,
+): void {
+  tx.queue(
+    sql`update purchases set description = ${description}, codes = '{}' where user_id = ${userId}`,
+  );
+}

@@ -1,0 +1,93 @@
+import { Logger as WorkerLogger, run, type Runner } from "graphile-worker";
+import type { Logger } from "pino";
+import type { Database, Transaction } from "./database";
+import { sql, type Statement } from "./sql";
+
+/** Work that follows a commit. A payload holds ids, never personal data. */
+export interface Job<Payload> {
+  name: string;
+  /** Carries the type only. */
+  payload?: Payload;
+}
+
+export interface JobHandler {
+  name: string;
+  run(payload: unknown): Promise<void>;
+}
+
+interface JobOptions {
+  /** In real time: business deadlines belong to a sweep, which follows the clock. */
+  delaySeconds?: number;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+  /** A job that throws is tried again, with growing gaps. */
+  maxAttempts?: number;
+}
+
+export function handleJob<Payload>(
+  job: Job<Payload>,
+  handle: (payload: Payload) => Promise<void>,
+): JobHandler {
+  return { name: job.name, run: handle };
+}
+
+export function addJob<Payload>(
+  job: Job<Payload>,
+  payload: Payload,
+  { delaySeconds = 0, key, maxAttempts = 10 }: JobOptions = {},
+): Statement {
+  return sql`graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
+    run_at => now() + make_interval(secs => ${delaySeconds}),
+    job_key => ${key}, max_attempts => ${maxAttempts})`;
+}
+
+/** The job exists only if the transaction commits. */
+export function enqueue<Payload>(
+  tx: Transaction,
+  job: Job<Payload>,
+  payload: Payload,
+  options?: JobOptions,
+): void {
+  tx.queue(sql`select from ${addJob(job, payload, options)}`);
+}
+
+/** Starts a job for each row that `claim` gives, batch after batch. */
+export async function enqueueClaimed(
+  db: Database,
+  job: Job<{ id: string }>,
+  claim: (tx: Transaction) => Promise<{ id: string }[]>,
+): Promise<void> {
+  for (let claimed = 1; claimed > 0;) {
+    claimed = await db.transaction(async (tx) => {
+      const rows = await claim(tx);
+      for (const { id } of rows)
+        enqueue(tx, job, { id }, { key: `${job.name}:${id}` });
+      return rows.length;
+    });
+  }
+}
+
+export function workerLogger(log: Logger): WorkerLogger {
+  return new WorkerLogger(
+    () => (level, message) =>
+      log[level === "error" ? "error" : "debug"](message),
+  );
+}
+
+export function startWorker(
+  db: Database,
+  handlers: JobHandler[],
+  log: Logger,
+): Promise<Runner> {
+  return run({
+    pgPool: db.pool,
+    // Jobs mostly wait on suppliers, and hold no connection meanwhile.
+    concurrency: 16,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    logger: workerLogger(log),
+    taskList: Object.fromEntries(
+      handlers.map((handler) => [handler.name, handler.run]),
+    ),
+  });
+}

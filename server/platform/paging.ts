@@ -1,0 +1,18 @@
+import type { Page, PageQuery } from "@/contract/page";
+import type { Connection } from "./database";
+import { sql, type Statement } from "./sql";
+
+/** Pages any query that selects an indexed `seq`, newest first. */
+export async function selectPage<Row>(
+  connection: Connection,
+  { cursor, limit }: PageQuery,
+  query: Statement,
+): Promise<Page<Row>> {
+  const rows = await connection.rows<Row & { seq: number }>(sql`
+    select * from (${query}) listed
+    where seq < ${cursor ?? Number.MAX_SAFE_INTEGER} order by seq desc limit ${limit + 1}`);
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: rows.length > limit ? String(rows[limit - 1]?.seq) : null,
+  };
+}

@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Logger } from "pino";
+
+/**
+ * Finds work that has come due. Every process runs every sweep, so a sweep claims or locks
+ * its rows. Deadlines live in the rows, so a killed process loses none.
+ */
+export interface Sweep {
+  name: string;
+  everySeconds: number;
+  run(): Promise<unknown>;
+}
+
+/** Gives a function that stops the sweeps and waits for those under way. */
+export function startSweeps(
+  sweeps: Sweep[],
+  log: Logger,
+): () => Promise<unknown> {
+  const stopping = new AbortController();
+
+  async function repeat(sweep: Sweep): Promise<void> {
+    // Its own signal, as one signal warns past ten listeners.
+    const signal = AbortSignal.any([stopping.signal]);
+    while (!signal.aborted) {
+      await sweep
+        .run()
+        .catch((err: unknown) =>
+          log.error({ err, sweep: sweep.name }, "sweep failed"),
+        );
+      await sleep(sweep.everySeconds * 1000, null, { signal }).catch(
+        () => null,
+      );
+    }
+  }
+
+  const loops = sweeps.map(repeat);
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
+}

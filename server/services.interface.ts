@@ -1,0 +1,22 @@
+import type { Router } from "express";
+import type { Logger } from "pino";
+import type { PushSender } from "./features/notifications/push-sender.interface";
+import type { PaymentProviders } from "./features/payments/payment-provider.interface";
+import type { TopUpSupplier } from "./features/topups/topup-supplier.interface";
+import type { Clock } from "./platform/clock";
+import type { Mailer, SmsSender } from "./platform/messaging.interface";
+import type { Settings } from "./platform/platform.interface";
+
+/** Everything outside the server. What is left out is shown as unavailable and takes no money. */
+export interface Services {
+  settings: Settings;
+  log: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  sms?: SmsSender;
+  push?: PushSender;
+  paymentProviders: PaymentProviders;
+  topUpSupplier?: TopUpSupplier;
+  /** Served after the features' own pages, such as the built web app. */
+  pages?: Router;
+}
