@@ -1,0 +1,67 @@
+const path = require("node:path");
+
+// Absolute, because the development project in dev/app shares this file.
+const asset = (name) => path.join(__dirname, "assets", name);
+const fr = require("./assets/locales/fr.json");
+const en = require("./assets/locales/en.json");
+const palette = require("./presentation/theme/palette.json");
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Somogo",
+  slug: "somogo",
+  scheme: "somogo",
+  version: require("./package.json").version,
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: palette.page,
+  icon: asset("images/icon.png"),
+  locales: { fr, en },
+  ios: {
+    bundleIdentifier: "com.somogo.app",
+    infoPlist: {
+      CFBundleDevelopmentRegion: "fr",
+      ITSAppUsesNonExemptEncryption: false,
+    },
+  },
+  android: {
+    package: "com.somogo.app",
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: asset("images/adaptive-icon.png"),
+      backgroundColor: palette.brand,
+    },
+  },
+  web: {
+    output: "single",
+    lang: "fr",
+    themeColor: palette.header,
+    favicon: asset("images/favicon.png"),
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: asset("images/logo.png"),
+        imageWidth: 120,
+        backgroundColor: palette.page,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["fr", "en"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-notifications",
+      { icon: asset("images/adaptive-icon.png"), color: palette.brand },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: fr.ios.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+};

@@ -1,0 +1,1 @@
+export { StaffOnly as default } from "@/presentation/admin/components/StaffOnly";

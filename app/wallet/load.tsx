@@ -1,0 +1,1 @@
+export { LoadBalanceScreen as default } from "@/presentation/wallet/screens/LoadBalanceScreen";

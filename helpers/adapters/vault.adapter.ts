@@ -1,0 +1,8 @@
+import * as SecureStore from "expo-secure-store";
+
+export const vault = {
+  read: (key: string): Promise<string | null> => SecureStore.getItemAsync(key),
+  write: (key: string, value: string): Promise<void> =>
+    SecureStore.setItemAsync(key, value),
+  remove: (key: string): Promise<void> => SecureStore.deleteItemAsync(key),
+};

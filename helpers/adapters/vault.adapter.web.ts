@@ -1,0 +1,8 @@
+/** A browser has no secure store. Session storage at least ends with the tab. */
+export const vault = {
+  read: async (key: string): Promise<string | null> =>
+    sessionStorage.getItem(key),
+  write: async (key: string, value: string): Promise<void> =>
+    sessionStorage.setItem(key, value),
+  remove: async (key: string): Promise<void> => sessionStorage.removeItem(key),
+};

@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { refreshQueries } from "@/core/api/query-client";
+import { accountQuery } from "@/core/auth/auth.actions";
+import { recentPurchasesQuery } from "@/core/purchases/purchases.actions";
+import { AppText } from "@/presentation/components/AppText";
+import { commonTexts } from "@/presentation/components/common.texts";
+import { EmptyState } from "@/presentation/components/feedback/EmptyState";
+import { Loaded } from "@/presentation/components/feedback/Loaded";
+import { Screen } from "@/presentation/components/layout/Screen";
+import { Section } from "@/presentation/components/layout/Section";
+import { useRead } from "@/presentation/hooks/useRead";
+import { useTexts } from "@/presentation/hooks/useTexts";
+import { PurchaseRow } from "@/presentation/receipts/components/PurchaseRow";
+import { receiptTexts } from "@/presentation/receipts/receipts.texts";
+import { BalanceCard } from "@/presentation/wallet/components/BalanceCard";
+import { ServiceTiles } from "../components/ServiceTiles";
+import { homeTexts } from "../home.texts";
+
+export function HomeScreen(): ReactNode {
+  const t = useTexts(homeTexts);
+  const { seeAll } = useTexts(commonTexts);
+  const { noActivity } = useTexts(receiptTexts);
+  const firstName = useRead(accountQuery).data?.name.split(" ")[0];
+  const recent = useRead(recentPurchasesQuery);
+
+  return (
+    <Screen place="tab" onRefresh={refreshQueries}>
+      <AppText role="heading" variant="title" numberOfLines={1}>
+        {t.hello} {firstName}
+      </AppText>
+      <BalanceCard />
+      <ServiceTiles />
+      <Section
+        title={t.recent}
+        action={
+          recent.data?.items.length
+            ? { label: seeAll, onPress: () => router.push("/activity") }
+            : undefined
+        }
+      >
+        <Loaded query={recent}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyState icon="receipt-outline" {...noActivity} />
+            ) : (
+              items.map((purchase) => (
+                <PurchaseRow key={purchase.id} purchase={purchase} />
+              ))
+            )
+          }
+        </Loaded>
+      </Section>
+    </Screen>
+  );
+}

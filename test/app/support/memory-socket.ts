@@ -1,0 +1,23 @@
+/** An in-memory socket that signs anyone in and echoes an ack for each message. */
+export function memorySocket() {
+  let listener;
+  const sent = [];
+  const receive = (frame) => listener.onFrame(JSON.stringify(frame));
+  const replies = { auth: "ready", ping: "pong", "message.send": "ack" };
+
+  function open(opened) {
+    listener = opened;
+    void Promise.resolve().then(listener.onOpen);
+    return {
+      close() {},
+      send(text) {
+        const frame = JSON.parse(text);
+        sent.push(frame);
+        void Promise.resolve().then(() =>
+          receive({ ...frame, type: replies[frame.type] }),
+        );
+      },
+    };
+  }
+  return { open, receive, sent };
+}
