@@ -50,6 +50,22 @@ module.exports = {
       },
     ],
     ["expo-localization", { supportedLocales: ["fr", "en"] }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: fr.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "react-native-maps",
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-notifications",
