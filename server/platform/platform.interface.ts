@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { Database, Transaction } from "./database";
 import type { JobHandler } from "./jobs";
 import type { Digest } from "./keys";
+import type { Refusal } from "./refusal";
 import type { Route } from "./route";
 import type { SocketHub } from "./socket-hub";
 import type { SocketHandler } from "./socket-server";
@@ -35,12 +36,20 @@ export interface Platform {
   sockets: SocketHub;
 }
 
+type AccountHook<Result> = (tx: Transaction, userId: string) => Result;
+
 /** A feature's part in deleting an account. */
 export interface AccountHooks {
+  /** Why the account must stay for now. Asked again after every `close`, which it then undoes. */
+  blocker?: AccountHook<Promise<Refusal | undefined>>;
+  /** Money that the feature has yet to send to the user. */
+  owed?: AccountHook<Promise<{ kind: "refund" | "payout"; amount: number }>>;
   /** Runs in the deleting transaction: end what is under way. */
-  close?(tx: Transaction, userId: string): Promise<unknown> | void;
-  /** Runs later, in a job: remove or anonymise the personal data that the feature stores. */
-  erase?(tx: Transaction, userId: string): Promise<unknown> | void;
+  close?: AccountHook<Promise<unknown> | void>;
+  /** While true, for 30 days at most, the feature's `erase` waits and the contact is kept. */
+  isBusy?: AccountHook<Promise<boolean>>;
+  /** Removes or anonymises the feature's personal data once no purchase awaits a supplier. Runs several times. */
+  erase?: AccountHook<Promise<unknown> | void>;
 }
 
 /** What a feature adds to the server. */
