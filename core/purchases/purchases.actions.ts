@@ -1,9 +1,13 @@
-import { paymentEndpoints } from "@/contract/api/payments.contract";
+import {
+  paymentEndpoints,
+  type Payment,
+} from "@/contract/api/payments.contract";
 import {
   purchaseEndpoints,
   type Purchase,
 } from "@/contract/api/purchases.contract";
-import { actionFor } from "../api/call-api";
+import type { RequestOf } from "@/contract/endpoint";
+import { actionFor, callApi } from "../api/call-api";
 import {
   liveQuery,
   pagedQuery,
@@ -11,6 +15,7 @@ import {
   savedQuery,
   type Read,
 } from "../api/queries";
+import { queryClient } from "../api/query-client";
 
 export const recentPurchasesQuery = savedQuery(purchaseEndpoints.list, {
   limit: 5,
@@ -24,6 +29,26 @@ export const purchaseQuery = (id: string): Read<Purchase> =>
   liveQuery(purchaseEndpoints.get, { id });
 export const fetchPayment = actionFor(paymentEndpoints.get);
 
-export const startPayment = actionFor(paymentEndpoints.create);
 export const repeatPurchase = actionFor(purchaseEndpoints.repeat);
 export const abandonPurchase = actionFor(purchaseEndpoints.abandon);
+
+/** Moves the Payment screen on at once: on a weak network the next poll can be seconds away. */
+export async function startPayment(
+  request: RequestOf<typeof paymentEndpoints.create>,
+): Promise<Payment> {
+  const payment = await callApi(paymentEndpoints.create, request);
+  const { id: paymentId, method, status, targetId } = payment;
+  queryClient.setQueryData<Purchase>(
+    purchaseQuery(targetId).queryKey,
+    (purchase) =>
+      purchase?.state === "awaiting_payment"
+        ? {
+            ...purchase,
+            paymentId,
+            method,
+            state: status === "succeeded" ? "paid" : purchase.state,
+          }
+        : purchase,
+  );
+  return payment;
+}

@@ -95,6 +95,7 @@ export function lockOtherUnpaid(
   purpose: Purpose,
 ): Promise<PurchaseRow[]> {
   tx.queue(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
+  // Asking by state would use the deadline index, which holds every buyer during a drop.
   return tx.rows(sql`
     ${selectPurchases}
     where user_id = ${userId} and purpose = ${purpose} and paid_at is null and ended_at is null and id <> ${id}
