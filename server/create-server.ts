@@ -3,6 +3,7 @@ import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
 import { authFeature } from "./features/auth/auth.routes";
 import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
+import { deletionFeature } from "./features/deletion/deletion.routes";
 import { notificationsFeature } from "./features/notifications/notifications.routes";
 import { paymentsFeature } from "./features/payments/payments.routes";
 import { purchasesFeature } from "./features/purchases/purchases.routes";
@@ -43,6 +44,7 @@ export async function createServer(services: Services): Promise<Server> {
 
   return assembleServer(platform, sessions.authenticate, [
     ...features,
+    deletionFeature(platform, purchases, features),
     systemFeature(platform, {
       services: features.flatMap((feature) => feature.offers ?? []),
       paymentMethods: [...providerMethods, "balance"],

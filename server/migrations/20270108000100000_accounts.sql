@@ -1,7 +1,7 @@
 create table users (
   id uuid primary key,
-  phone text unique,
-  email text unique,
+  phone text,
+  email text,
   name text not null default '',
   gender text check (gender in ('male', 'female', 'other', 'prefer_not_to_say')),
   country text not null default '',
@@ -15,6 +15,9 @@ create table users (
   suspended_at timestamptz,
   deleted_at timestamptz
 );
+-- Partial, so that changing an identifier does not wait for, or deadlock with, rows that refer to the user.
+create unique index users_phone on users (phone) where phone is not null;
+create unique index users_email on users (email) where email is not null;
 
 create table blocks (
   blocker_id uuid not null references users,

@@ -40,7 +40,7 @@ type AccountHook<Result> = (tx: Transaction, userId: string) => Result;
 
 /** A feature's part in deleting an account. */
 export interface AccountHooks {
-  /** Why the account must stay for now. Asked again after every `close`, which it then undoes. */
+  /** Why the account must stay for now. Asked after every `close`, which a refusal undoes. */
   blocker?: AccountHook<Promise<Refusal | undefined>>;
   /** Money that the feature has yet to send to the user. */
   owed?: AccountHook<Promise<{ kind: "refund" | "payout"; amount: number }>>;

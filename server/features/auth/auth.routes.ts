@@ -2,8 +2,9 @@ import type { Request } from "express";
 import { authEndpoints } from "@/contract/api/auth.contract";
 import type { Feature, Platform } from "@/server/platform/platform.interface";
 import { route } from "@/server/platform/route";
-import { deleteExpired } from "./auth.queries";
+import { deleteExpired, deleteSignIns } from "./auth.queries";
 import { requesterOf, type Challenge, type Codes } from "./codes.service";
+import { identifierRoutes } from "./identifiers.routes";
 import { endAllSessions, type Sessions } from "./sessions.service";
 
 function signInChallenge(identifier: string, request: Request): Challenge {
@@ -35,6 +36,7 @@ export function authFeature(
       route(authEndpoints.signOut, ({ input }) =>
         sessions.end(input.refreshToken),
       ),
+      ...identifierRoutes(platform, codes),
     ],
     sweeps: [
       {
@@ -43,6 +45,9 @@ export function authFeature(
         run: () => platform.db.transaction(deleteExpired),
       },
     ],
-    account: { close: (tx, userId) => endAllSessions(platform, tx, userId) },
+    account: {
+      close: (tx, userId) => endAllSessions(platform, tx, userId),
+      erase: deleteSignIns,
+    },
   };
 }

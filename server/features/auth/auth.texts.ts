@@ -52,3 +52,28 @@ export function accountSuspended(): Refusal {
     en: "This account has been suspended by the Somogo team.",
   });
 }
+
+export const identifierChanged = defineTexts({
+  fr: {
+    title: "Connexion à Somogo modifiée",
+    body: "Un nouveau numéro ou e-mail donne accès à votre compte Somogo. Ce n’est pas vous ? Vérifiez vos réglages.",
+  },
+  en: {
+    title: "Your Somogo sign-in has changed",
+    body: "A new number or e-mail now opens your Somogo account. Not you? Check your settings.",
+  },
+});
+
+export function identifierTaken(): Refusal {
+  return new Refusal(409, "identifier_taken", {
+    fr: "Un autre compte Somogo utilise déjà ce numéro ou cet e-mail. Connectez-vous à ce compte pour l’en retirer ou le supprimer.",
+    en: "Another Somogo account already uses this number or e-mail. Sign in to that account to remove it there, or to delete the account.",
+  });
+}
+
+export function lastIdentifier(): Refusal {
+  return new Refusal(409, "last_identifier", {
+    fr: "C’est votre seul moyen de recevoir un code de connexion. Vous pouvez le remplacer, mais pas le retirer.",
+    en: "This is your only way to get a sign-in code. You can replace it, but not remove it.",
+  });
+}

@@ -6,10 +6,11 @@ import {
   CODE_LIFETIME_MINUTES,
   isEmail,
 } from "@/contract/api/auth.contract";
+import type { SignInMethod } from "@/contract/api/identifiers.contract";
 import { DEVICE_HEADER } from "@/contract/endpoint";
 import type { Language } from "@/contract/language";
 import type { Mailer, SmsSender } from "@/server/platform/messaging.interface";
-import { askOutside } from "@/server/platform/outside-call";
+import { askOutside, tryOutside } from "@/server/platform/outside-call";
 import type { Platform } from "@/server/platform/platform.interface";
 import { deleteCodes, insertCode, spendTry } from "./auth.queries";
 import {
@@ -21,12 +22,19 @@ import {
 import { createCodeLimits, type Requester } from "./code-limits";
 
 const MAX_TRIES = 5;
+const NOTICE_LIFETIME_MINUTES = 24 * 60;
 
 export interface Challenge {
   /** What the code proves, such as `sign-in`. It works for nothing else. */
   purpose: string;
   identifier: string;
   requester: Requester;
+}
+
+interface Letter {
+  /** An SMS has none. */
+  title: string;
+  body: string;
 }
 
 export interface Codes {
@@ -36,6 +44,9 @@ export interface Codes {
   ): Promise<{ expiresAt: string }>;
   /** Refuses a wrong or stale code. A right one cannot be used again. */
   redeem(challenge: Challenge, code: string): Promise<void>;
+  canSendBy(method: SignInMethod): boolean;
+  /** Sends a security notice the way a code would go. A failure is only logged. */
+  warn(to: string, notice: Letter): Promise<void>;
 }
 
 export function requesterOf(request: Request): Requester {
@@ -56,7 +67,26 @@ export function createCodes(
   const subjectOf = ({ purpose, identifier, requester }: Challenge): string =>
     digest(purpose, identifier, requester.device ?? requester.address);
 
+  const deliver = (
+    to: string,
+    { title, body }: Letter,
+    validMinutes: number,
+    signal: AbortSignal,
+  ): Promise<void> =>
+    sms && !isEmail(to)
+      ? sms.send({ to, text: body, validMinutes }, signal)
+      : mailer.send({ to, text: body, subject: title });
+
   return {
+    canSendBy: (method) => method === "email" || sms !== undefined,
+
+    async warn(to, notice) {
+      if (!isEmail(to) && !sms) return;
+      await tryOutside(log, "sending a security notice", (signal) =>
+        deliver(to, notice, NOTICE_LIFETIME_MINUTES, signal),
+      );
+    },
+
     async send(challenge, language) {
       const to = challenge.identifier;
       if (!isEmail(to) && !sms) throw smsUnavailable();
@@ -72,11 +102,9 @@ export function createCodes(
       await insertCode(db, subject, digest(subject, code), expiresAt);
 
       const t = codeTexts[language];
-      const text = t.message(code);
+      const letter = { title: t.subject, body: t.message(code) };
       await askOutside(log, "sending a code", (signal) =>
-        sms && !isEmail(to)
-          ? sms.send({ to, text, validMinutes: CODE_LIFETIME_MINUTES }, signal)
-          : mailer.send({ to, text, subject: t.subject }),
+        deliver(to, letter, CODE_LIFETIME_MINUTES, signal),
       );
       return { expiresAt: expiresAt.toISOString() };
     },

@@ -12,10 +12,10 @@ export type Account =
   | "refunds_due";
 
 export interface Movement {
-  kind: "payment" | "load" | "refund_due" | "refund" | "payout";
+  kind: "payment" | "load" | "refund_due" | "refund" | "payout" | "debt";
   /** What causes the movement. Each source can cause each kind only once. */
   sourceId: string;
-  purchaseId: string;
+  purchaseId: string | null;
   from: Account;
   to: Account;
   amount: number;

@@ -51,3 +51,24 @@ export function claimDueRefunds(tx: Transaction): Promise<{ id: string }[]> {
       limit 200 for update skip locked)
     returning payment_id as id`);
 }
+
+export function sumRefundsDue(
+  connection: Connection,
+  userId: string,
+): Promise<{ kind: "refund"; amount: number }> {
+  return connection.one(sql`
+    select 'refund' as kind, coalesce(sum(refunds.amount), 0) as amount
+    from refunds join payments on id = payment_id
+    where refunds.status <> 'done' and user_id = ${userId}`);
+}
+
+/** Whether money may yet reach one of the user's failed payments by these methods. */
+export async function expectsLateMoney(
+  connection: Connection,
+  userId: string,
+  methods: string[],
+): Promise<boolean> {
+  const watched = await connection.run(sql`
+    select from payments where watch_at is not null and user_id = ${userId} and method = any(${methods}) limit 1`);
+  return watched > 0;
+}

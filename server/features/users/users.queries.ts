@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { isEmail } from "@/contract/api/auth.contract";
+import type { SignInMethod } from "@/contract/api/identifiers.contract";
 import type { Role, User, userEndpoints } from "@/contract/api/users.contract";
 import type { InputOf } from "@/contract/endpoint";
 import type { Language } from "@/contract/language";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql, type Statement } from "@/server/platform/sql";
+
+export const IDENTIFIER_CONSTRAINTS = ["users_phone", "users_email"];
 
 export interface UserRow extends User {
   suspendedAt: string | null;
@@ -23,6 +26,13 @@ export function getUser(connection: Connection, id: string): Promise<UserRow> {
   return connection.one(sql`select ${userColumns} from users where id = ${id}`);
 }
 
+/** Comes after any lock on a purchase. */
+export function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  return tx.one(
+    sql`select ${userColumns} from users where id = ${id} for no key update`,
+  );
+}
+
 export function findOrCreateUser(
   tx: Transaction,
   identifier: string,
@@ -32,7 +42,7 @@ export function findOrCreateUser(
   return tx.one(sql`
     insert into users (id, ${column}, language, created_at)
     values (${randomUUID()}, ${identifier}, ${language}, ${tx.now})
-    on conflict (${column}) do update set language = users.language
+    on conflict (${column}) where ${column} is not null do update set language = users.language
     returning ${userColumns}`);
 }
 
@@ -74,11 +84,31 @@ export async function markReviewPrompted(
   return marked > 0;
 }
 
+export function setIdentifier(
+  tx: Transaction,
+  id: string,
+  identifier: string,
+): Promise<UserRow> {
+  return tx.one(sql`
+    update users set ${identifierColumn(identifier)} = ${identifier} where id = ${id} returning ${userColumns}`);
+}
+
+/** Gives nothing unless the user had both identifiers. */
+export function removeIdentifier(
+  connection: Connection,
+  id: string,
+  method: SignInMethod,
+): Promise<UserRow | undefined> {
+  return connection.first(sql`
+    update users set ${method === "email" ? sql`email` : sql`phone`} = null
+    where id = ${id} and phone is not null and email is not null returning ${userColumns}`);
+}
+
 /** The row stays, nameless, for the financial records that point to it. */
-export function closeUser(tx: Transaction, id: string): void {
-  tx.queue(sql`
-    update users set phone = null, email = null, name = '', gender = null, country = '',
-      muted_topics = '{}', last_review_prompt_at = null, deleted_at = ${tx.now}
-    where id = ${id}`);
+export function closeUser(tx: Transaction, id: string): Promise<UserRow> {
   tx.queue(sql`delete from blocks where blocker_id = ${id}`);
+  return tx.one(sql`
+    update users set phone = null, email = null, name = '', gender = null, country = '',
+      muted_topics = '{}', last_review_prompt_at = null, deleted_at = coalesce(deleted_at, ${tx.now})
+    where id = ${id} returning ${userColumns}`);
 }

@@ -11,6 +11,7 @@ export function usersFeature({ db }: Platform): Feature {
         updateProfile(db, user.id, input),
       ),
     ],
-    account: { close: closeUser },
+    // Deletion itself closes the user. This undoes a profile edit that crossed it.
+    account: { erase: closeUser },
   };
 }
