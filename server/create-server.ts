@@ -4,6 +4,7 @@ import { authFeature } from "./features/auth/auth.routes";
 import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
 import { deletionFeature } from "./features/deletion/deletion.routes";
+import { mediaFeature } from "./features/media/media.routes";
 import { notificationsFeature } from "./features/notifications/notifications.routes";
 import { paymentsFeature } from "./features/payments/payments.routes";
 import { purchasesFeature } from "./features/purchases/purchases.routes";
@@ -36,6 +37,7 @@ export async function createServer(services: Services): Promise<Server> {
     usersFeature(platform),
     authFeature(platform, codes, sessions),
     notificationsFeature(platform, services.push),
+    mediaFeature(platform, services.mediaStore),
     paymentsFeature(platform, paymentProviders, purchases),
     purchasesFeature(platform, purchases),
     walletFeature(platform, purchases, providerMethods.length > 0),

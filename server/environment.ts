@@ -21,6 +21,7 @@ const environmentSchema = z.object({
   DATA_SECRET: secret,
   TRUSTED_PROXIES: count.default(0),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
+  MEDIA_DIR: z.string().default("media"),
   SMTP_URL: z.string().url(),
   MAIL_FROM: z.string(),
 });

@@ -1,3 +1,4 @@
+import { createFolderMediaStore } from "./adapters/folder-media-store";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { createServer } from "./create-server";
 import { readEnvironment } from "./environment";
@@ -20,6 +21,7 @@ async function start(): Promise<void> {
     },
     log,
     clock: systemClock,
+    mediaStore: createFolderMediaStore(env.MEDIA_DIR),
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     paymentProviders: {},
   });

@@ -1,5 +1,6 @@
 import type { Router } from "express";
 import type { Logger } from "pino";
+import type { MediaStore } from "./features/media/media-store.interface";
 import type { PushSender } from "./features/notifications/push-sender.interface";
 import type { PaymentProviders } from "./features/payments/payment-provider.interface";
 import type { TopUpSupplier } from "./features/topups/topup-supplier.interface";
@@ -13,6 +14,7 @@ export interface Services {
   log: Logger;
   clock: Clock;
   mailer: Mailer;
+  mediaStore: MediaStore;
   sms?: SmsSender;
   push?: PushSender;
   paymentProviders: PaymentProviders;

@@ -1,6 +1,8 @@
+import path from "node:path";
 import express from "express";
 import type { Logger } from "pino";
 import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
+import { createFolderMediaStore } from "@/server/adapters/folder-media-store";
 import { createSmtpMailer } from "@/server/adapters/smtp-mailer";
 import { createServer } from "@/server/create-server";
 import { systemClock, type Clock } from "@/server/platform/clock";
@@ -41,6 +43,10 @@ export interface DevServer extends Server {
   records<Value>(book: string): Records<Value>;
 }
 
+/** Each database has its own folder of uploads. */
+export const mediaFolderOf = (databaseUrl: string): string =>
+  path.join(__dirname, "../../.cache/media", new URL(databaseUrl).pathname);
+
 /** The real server, with a stand-in for everything outside it, and the /dev page. */
 export async function createDevServer(options: DevOptions): Promise<DevServer> {
   const {
@@ -74,6 +80,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
     log,
     clock,
     pages,
+    mediaStore: createFolderMediaStore(mediaFolderOf(databaseUrl)),
     mailer: createSmtpMailer(mailCatcher.url, "Somogo <bonjour@somogo.test>"),
     sms: {
       send: async ({ to, text }) => outbox.add({ channel: "sms", to, text }),

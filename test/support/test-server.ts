@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
 import net from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import {
@@ -7,7 +8,11 @@ import {
   DATABASE_URL,
   withDatabaseName,
 } from "@/dev/server/database";
-import { createDevServer, type DevOptions } from "@/dev/server/dev-server";
+import {
+  createDevServer,
+  mediaFolderOf,
+  type DevOptions,
+} from "@/dev/server/dev-server";
 import { sendWebhook } from "@/dev/server/stand-ins/payment-provider";
 import { createSessions } from "@/server/features/auth/sessions.service";
 import { createLogger } from "@/server/platform/log";
@@ -25,10 +30,12 @@ export async function freePort() {
 export const newDatabaseUrl = () =>
   withDatabaseName(DATABASE_URL, `somogo_test_${randomUUID().slice(0, 8)}`);
 
-export const dropDatabase = (url: string) =>
-  administer(url, (client, name) =>
+export async function dropDatabase(url: string) {
+  await administer(url, (client, name) =>
     client.query(`drop database if exists ${name} with (force)`),
   );
+  await rm(mediaFolderOf(url), { recursive: true, force: true });
+}
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer["signUp"]>>;
