@@ -3,6 +3,7 @@ import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
 import { authFeature } from "./features/auth/auth.routes";
 import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
+import { esimsFeature } from "./features/esims/esims.routes";
 import { deletionFeature } from "./features/deletion/deletion.routes";
 import { mediaFeature } from "./features/media/media.routes";
 import { notificationsFeature } from "./features/notifications/notifications.routes";
@@ -42,6 +43,7 @@ export async function createServer(services: Services): Promise<Server> {
     purchasesFeature(platform, purchases),
     walletFeature(platform, purchases, providerMethods.length > 0),
     topUpsFeature(platform, topUps),
+    esimsFeature(platform, purchases, services.esimSupplier),
   ];
 
   return assembleServer(platform, sessions.authenticate, [

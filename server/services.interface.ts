@@ -1,6 +1,7 @@
 import type { Router } from "express";
 import type { Logger } from "pino";
 import type { MediaStore } from "./features/media/media-store.interface";
+import type { EsimSupplier } from "./features/esims/esim-supplier.interface";
 import type { PushSender } from "./features/notifications/push-sender.interface";
 import type { PaymentProviders } from "./features/payments/payment-provider.interface";
 import type { TopUpSupplier } from "./features/topups/topup-supplier.interface";
@@ -19,6 +20,7 @@ export interface Services {
   push?: PushSender;
   paymentProviders: PaymentProviders;
   topUpSupplier?: TopUpSupplier;
+  esimSupplier?: EsimSupplier;
   /** Served after the features' own pages, such as the built web app. */
   pages?: Router;
 }

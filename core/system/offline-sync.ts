@@ -1,10 +1,12 @@
 import type { Read } from "../api/queries";
 import { queryClient } from "../api/query-client";
+import { esimsQuery } from "../esims/esims.actions";
 import { receiptsQuery } from "../purchases/purchases.actions";
 
 const OFFLINE_LISTS: Read<unknown>[] = [
   // One line for each list that must open with no network.
   receiptsQuery,
+  esimsQuery,
 ];
 
 /** Saves the offline lists that are out of date, whether or not their screens were ever opened. */

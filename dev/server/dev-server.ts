@@ -13,6 +13,8 @@ import { createDatabaseIfMissing } from "./database";
 import { devPage } from "./dev-page";
 import { loginsPanel } from "./samples/accounts.samples";
 import { checkoutPanel } from "./stand-ins/checkout-page";
+import { esimPanel } from "./stand-ins/esim-panel";
+import { standInEsimSupplier } from "./stand-ins/esim-supplier";
 import { notificationPanel } from "./stand-ins/notification-panel";
 import {
   catchMail,
@@ -96,6 +98,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
       ]),
     ),
     topUpSupplier: standInTopUpSupplier(records("topups")),
+    esimSupplier: standInEsimSupplier(records("esims"), records("esim-usage")),
   };
   const services = { ...standIns, ...options.replace?.(standIns) };
   const server = await createServer(services);
@@ -107,6 +110,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
       outboxPanel(outbox),
       checkoutPanel(records("checkouts"), port),
       notificationPanel(server.platform),
+      esimPanel(server.platform, records("esim-usage")),
     ]),
   );
 

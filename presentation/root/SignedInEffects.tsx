@@ -11,6 +11,7 @@ import {
 } from "@/core/notifications/pending-route.store";
 import { useCheckoutStore } from "@/core/purchases/checkout.store";
 import { syncOfflineLists } from "@/core/system/offline-sync";
+import { useQrPreload } from "../esims/hooks/useQrPreload";
 import { useDeviceServices } from "../hooks/useDeviceServices";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useLanguage } from "../hooks/useTexts";
@@ -63,5 +64,6 @@ export function SignedInEffects(): null {
   useIncomingNotifications();
   usePendingRoute();
   useLanguageOnServer();
+  useQrPreload();
   return null;
 }

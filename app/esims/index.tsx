@@ -1,0 +1,1 @@
+export { MyEsimsScreen as default } from "@/presentation/esims/screens/MyEsimsScreen";

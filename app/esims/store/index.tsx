@@ -1,0 +1,1 @@
+export { EsimStoreScreen as default } from "@/presentation/esims/screens/EsimStoreScreen";

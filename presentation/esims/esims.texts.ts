@@ -1,0 +1,133 @@
+import { defineTexts } from "@/contract/language";
+
+export const esimTexts = defineTexts({
+  fr: {
+    store: "Boutique eSIM",
+    searchLabel: "Où partez-vous ?",
+    popular: "Destinations populaires",
+    others: "Autres destinations",
+    from: (price: string) => `Dès ${price}`,
+    noDestination: "Aucune destination trouvée",
+    noDestinationDetail: "Essayez le nom du pays, en français ou en anglais.",
+    plans: "Forfaits",
+    dataOnly: "Internet uniquement. Vous gardez votre numéro et WhatsApp.",
+    noPlans: "Aucun forfait pour cette destination",
+    otherDestination: "Choisir une autre destination",
+    validFrom: {
+      first_use: "Démarre à la première connexion sur place",
+      installation: "Démarre dès l’installation",
+    },
+    compatibility:
+      "Composez *#06# : si un numéro EID s’affiche, le téléphone accepte l’eSIM. Il doit aussi être débloqué.",
+    confirmCompatible: "Il est compatible, continuer",
+    mine: "Mes eSIM",
+    past: "Expirées",
+    none: "Aucune eSIM en cours",
+    noneDetail:
+      "Installez-en une avant de partir, et soyez en ligne dès l’atterrissage.",
+    buy: "Acheter une eSIM",
+    buyAgain: "Acheter un autre forfait",
+    statuses: {
+      pending: "En préparation",
+      issued: "À installer",
+      installed: "Installée",
+      expired: "Expirée",
+    },
+    remaining: "Données restantes",
+    outOf: (total: string) => `restants sur ${total}`,
+    left: (data: string) => `Il reste ${data}`,
+    readAt: (moment: string) => `Relevé du ${moment}`,
+    validUntil: (moment: string) => `Valable jusqu’au ${moment}`,
+    expiredOn: (moment: string) => `A expiré le ${moment}`,
+    preparing:
+      "Nous préparons votre eSIM, et vous préviendrons dès qu’elle sera prête.",
+    qrCode: "QR code d’installation",
+    scan: "Scannez-le avec le téléphone qui voyage. Il ne sert qu’une fois : ne le publiez pas.",
+    alreadyUsed:
+      "Ce code a déjà servi. Ne supprimez pas l’eSIM du téléphone : elle ne se réinstalle pas.",
+    noLongerValid: "Ce code n’est plus valable.",
+    install: "Installer",
+    installFailed:
+      "Ce téléphone n’a pas ouvert l’installation. Utilisez le QR code ou la saisie manuelle.",
+    installNeedsNetwork:
+      "L’installation demande internet. Connectez le téléphone à un Wi-Fi.",
+    smdpAddress: "Adresse SM-DP+",
+    activationCode: "Code d’activation",
+    activation: "Code complet (Android)",
+    confirmationCode: "Code de confirmation",
+    needsConfirmationCode:
+      "Un code de confirmation vous sera demandé pendant l’installation.",
+    apn: "Point d’accès (APN)",
+    guide: "Guide d’installation",
+    steps: [
+      "Avant de partir, en Wi-Fi, ouvrez les réglages du réseau mobile et choisissez « Ajouter une eSIM ».",
+      "Scannez le QR code, ou collez les codes ci-dessus dans la saisie manuelle.",
+      "À l’arrivée, choisissez cette eSIM pour les données mobiles et activez son itinérance.",
+    ],
+    receipt: "Voir le reçu",
+  },
+  en: {
+    store: "eSIM store",
+    searchLabel: "Where are you going?",
+    popular: "Popular destinations",
+    others: "Other destinations",
+    from: (price) => `From ${price}`,
+    noDestination: "No destination found",
+    noDestinationDetail: "Try the country's name, in English or French.",
+    plans: "Plans",
+    dataOnly: "Data only. You keep your number and WhatsApp.",
+    noPlans: "No plans for this destination",
+    otherDestination: "Choose another destination",
+    validFrom: {
+      first_use: "Starts when it first connects there",
+      installation: "Starts once installed",
+    },
+    compatibility:
+      "Dial *#06#: if an EID number shows, the phone takes an eSIM. It must also be unlocked.",
+    confirmCompatible: "It is compatible, continue",
+    mine: "My eSIMs",
+    past: "Expired",
+    none: "No current eSIM",
+    noneDetail: "Install one before you leave, and be online as you land.",
+    buy: "Buy an eSIM",
+    buyAgain: "Buy another plan",
+    statuses: {
+      pending: "Being prepared",
+      issued: "Ready to install",
+      installed: "Installed",
+      expired: "Expired",
+    },
+    remaining: "Remaining data",
+    outOf: (total) => `left of ${total}`,
+    left: (data) => `${data} left`,
+    readAt: (moment) => `Read on ${moment}`,
+    validUntil: (moment) => `Valid until ${moment}`,
+    expiredOn: (moment) => `Expired on ${moment}`,
+    preparing:
+      "We are preparing your eSIM, and will notify you once it is ready.",
+    qrCode: "Installation QR code",
+    scan: "Scan it with the phone that is travelling. It works only once, so keep it private.",
+    alreadyUsed:
+      "This code has been used. Do not delete the eSIM from the phone: it cannot be installed again.",
+    noLongerValid: "This code is no longer valid.",
+    install: "Install",
+    installFailed:
+      "This phone did not open its installer. Use the QR code or manual entry.",
+    installNeedsNetwork:
+      "Installing needs the internet. Connect the phone to Wi-Fi.",
+    smdpAddress: "SM-DP+ address",
+    activationCode: "Activation code",
+    activation: "Full code (Android)",
+    confirmationCode: "Confirmation code",
+    needsConfirmationCode:
+      "You will be asked for a confirmation code while installing.",
+    apn: "Access point (APN)",
+    guide: "How to install",
+    steps: [
+      "Before you leave, on Wi-Fi, open the mobile network settings and choose “Add eSIM”.",
+      "Scan the QR code, or paste the codes above into manual entry.",
+      "On arrival, choose this eSIM for mobile data and turn on its data roaming.",
+    ],
+    receipt: "See the receipt",
+  },
+});
