@@ -5,6 +5,8 @@ import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
 import { esimsFeature } from "./features/esims/esims.routes";
 import { deletionFeature } from "./features/deletion/deletion.routes";
+import { flightsFeature } from "./features/flights/flights.routes";
+import { travellersFeature } from "./features/flights/travellers.routes";
 import { mediaFeature } from "./features/media/media.routes";
 import { notificationsFeature } from "./features/notifications/notifications.routes";
 import { paymentsFeature } from "./features/payments/payments.routes";
@@ -42,6 +44,8 @@ export async function createServer(services: Services): Promise<Server> {
     paymentsFeature(platform, paymentProviders, purchases),
     purchasesFeature(platform, purchases),
     walletFeature(platform, purchases, providerMethods.length > 0),
+    flightsFeature(platform, purchases, services.flightSupplier),
+    travellersFeature(platform),
     topUpsFeature(platform, topUps),
     esimsFeature(platform, purchases, services.esimSupplier),
   ];

@@ -1,5 +1,6 @@
 import type { Router } from "express";
 import type { Logger } from "pino";
+import type { FlightSupplier } from "./features/flights/flight-supplier.interface";
 import type { MediaStore } from "./features/media/media-store.interface";
 import type { EsimSupplier } from "./features/esims/esim-supplier.interface";
 import type { PushSender } from "./features/notifications/push-sender.interface";
@@ -19,6 +20,7 @@ export interface Services {
   sms?: SmsSender;
   push?: PushSender;
   paymentProviders: PaymentProviders;
+  flightSupplier?: FlightSupplier;
   topUpSupplier?: TopUpSupplier;
   esimSupplier?: EsimSupplier;
   /** Served after the features' own pages, such as the built web app. */

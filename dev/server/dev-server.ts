@@ -15,6 +15,11 @@ import { loginsPanel } from "./samples/accounts.samples";
 import { checkoutPanel } from "./stand-ins/checkout-page";
 import { esimPanel } from "./stand-ins/esim-panel";
 import { standInEsimSupplier } from "./stand-ins/esim-supplier";
+import { flightPanel } from "./stand-ins/flight-panel";
+import {
+  flightBooks,
+  standInFlightSupplier,
+} from "./stand-ins/flight-supplier";
 import { notificationPanel } from "./stand-ins/notification-panel";
 import {
   catchMail,
@@ -97,6 +102,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
         standInProvider(method, records("checkouts"), publicUrl, clock),
       ]),
     ),
+    flightSupplier: standInFlightSupplier(flightBooks(records), clock),
     topUpSupplier: standInTopUpSupplier(records("topups")),
     esimSupplier: standInEsimSupplier(records("esims"), records("esim-usage")),
   };
@@ -109,6 +115,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
       loginsPanel,
       outboxPanel(outbox),
       checkoutPanel(records("checkouts"), port),
+      flightPanel(server.platform, flightBooks(records)),
       notificationPanel(server.platform),
       esimPanel(server.platform, records("esim-usage")),
     ]),

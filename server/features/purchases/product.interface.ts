@@ -50,6 +50,8 @@ export interface Product {
   isFinal?: boolean;
   /** Prices the same thing afresh, for "try again" and "buy again". */
   repeat(purchase: PurchaseRow): Promise<Reservation> | Reservation;
+  /** For a price that a reservation cannot hold: asked just before the first payment. It may refuse. */
+  currentPrice?(purchase: PurchaseRow): Promise<number>;
   /** Delivery by a supplier, in a job. Without it, paying delivers at once. */
   fulfilment?: Fulfilment;
   /** Runs in the transaction that marks the purchase delivered. */

@@ -52,6 +52,16 @@ export function insertPurchase(
       ${purchase.quiet}, ${purchase.deadline}, ${requestKey?.key}, ${requestKey?.hash}, ${purchase.createdAt})`);
 }
 
+/** Does nothing once a payment has started, so a purchase always costs what its payment does. */
+export async function repricePurchase(
+  connection: Connection,
+  id: string,
+  amount: number,
+): Promise<void> {
+  await connection.run(sql`
+    update purchases set amount = ${amount} where id = ${id} and payment_id is null and ended_at is null`);
+}
+
 export function findPurchase(
   connection: Connection,
   id: string,

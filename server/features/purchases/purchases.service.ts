@@ -43,6 +43,7 @@ import {
   findPurchaseByKey,
   insertPurchase,
   lockPurchase,
+  repricePurchase,
   type PurchaseRow,
 } from "./purchases.queries";
 import {
@@ -143,6 +144,7 @@ export class Purchases extends LifeCycle {
     const id = randomUUID();
     let checkout: OpenedCheckout | undefined;
 
+    await this.refreshPrice(buyer, request);
     if (request.method !== "balance") {
       const purchase = ownedBy(
         buyer.user.id,
@@ -176,6 +178,21 @@ export class Purchases extends LifeCycle {
       if (violates(error, BALANCE_CONSTRAINT)) throw insufficientBalance();
       throw violates(error, PAYMENT_KEY_CONSTRAINT) ? keyReused() : error;
     }
+  }
+
+  /** A new price then differs from the request's amount, so the buyer must accept it to pay. */
+  private async refreshPrice(
+    { user }: Buyer,
+    { purpose, targetId }: PaymentRequest,
+  ): Promise<void> {
+    const { db } = this.platform;
+    const product = this.productFor(purpose);
+    if (!product?.currentPrice) return;
+    const purchase = ownedBy(user.id, await findPurchase(db, targetId));
+    if (purchase.purpose !== purpose || purchase.paymentId || purchase.endedAt)
+      return;
+    const amount = await product.currentPrice(purchase);
+    if (amount !== purchase.amount) await repricePurchase(db, targetId, amount);
   }
 
   /** Refuses what cannot be paid, and gives the payment that already answers the request, if any. */
