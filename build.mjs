@@ -1,9 +1,11 @@
+import { execFileSync } from "node:child_process";
 import { cp, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
 import { build } from "esbuild";
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["server/main.ts"],
+  entryPoints: ["server/main.ts", "server/promote.ts"],
   outdir: "dist/server",
   bundle: true,
   platform: "node",
@@ -11,3 +13,14 @@ await build({
   sourcemap: true,
 });
 await cp("server/migrations", "dist/server/migrations", { recursive: true });
+
+const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
+execFileSync(
+  process.execPath,
+  [expo, "export", "--platform", "web", "--output-dir", "dist/web"],
+  {
+    stdio: "inherit",
+    // The web app talks to the server that served it, whatever address the phones are built with.
+    env: { ...process.env, EXPO_NO_DOTENV: "1", EXPO_PUBLIC_API_URL: "" },
+  },
+);
