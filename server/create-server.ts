@@ -17,6 +17,7 @@ import { topUpsFeature } from "./features/topups/topups.routes";
 import { createTopUps } from "./features/topups/topups.service";
 import { usersFeature } from "./features/users/users.routes";
 import { walletFeature } from "./features/wallet/wallet.routes";
+import { whatsAppFeature } from "./features/whatsapp/whatsapp.routes";
 import { migrate } from "./platform/migrate";
 import type { Feature } from "./platform/platform.interface";
 import { assembleServer, openPlatform, type Server } from "./platform/server";
@@ -47,6 +48,12 @@ export async function createServer(services: Services): Promise<Server> {
     flightsFeature(platform, purchases, services.flightSupplier),
     travellersFeature(platform),
     topUpsFeature(platform, topUps),
+    whatsAppFeature(platform, services, {
+      purchases,
+      topUps,
+      providerMethods,
+      responders: [],
+    }),
     esimsFeature(platform, purchases, services.esimSupplier),
   ];
 

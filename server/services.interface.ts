@@ -6,6 +6,7 @@ import type { EsimSupplier } from "./features/esims/esim-supplier.interface";
 import type { PushSender } from "./features/notifications/push-sender.interface";
 import type { PaymentProviders } from "./features/payments/payment-provider.interface";
 import type { TopUpSupplier } from "./features/topups/topup-supplier.interface";
+import type { WhatsAppGateway } from "./features/whatsapp/whatsapp-gateway.interface";
 import type { Clock } from "./platform/clock";
 import type { Mailer, SmsSender } from "./platform/messaging.interface";
 import type { Settings } from "./platform/platform.interface";
@@ -19,6 +20,7 @@ export interface Services {
   mediaStore: MediaStore;
   sms?: SmsSender;
   push?: PushSender;
+  whatsApp?: WhatsAppGateway;
   paymentProviders: PaymentProviders;
   flightSupplier?: FlightSupplier;
   topUpSupplier?: TopUpSupplier;

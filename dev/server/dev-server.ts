@@ -30,6 +30,8 @@ import {
 import { standInProvider } from "./stand-ins/payment-provider";
 import { prepareRecords, Records } from "./stand-ins/records";
 import { standInTopUpSupplier } from "./stand-ins/topup-supplier";
+import { standInWhatsApp } from "./stand-ins/whatsapp";
+import { whatsAppPanel } from "./stand-ins/whatsapp-panel";
 
 export interface DevOptions {
   databaseUrl: string;
@@ -103,6 +105,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
       ]),
     ),
     flightSupplier: standInFlightSupplier(flightBooks(records), clock),
+    whatsApp: standInWhatsApp(outbox, records("whatsapp")),
     topUpSupplier: standInTopUpSupplier(records("topups")),
     esimSupplier: standInEsimSupplier(records("esims"), records("esim-usage")),
   };
@@ -114,6 +117,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
     devPage([
       loginsPanel,
       outboxPanel(outbox),
+      whatsAppPanel(records("whatsapp"), port, clock),
       checkoutPanel(records("checkouts"), port),
       flightPanel(server.platform, flightBooks(records)),
       notificationPanel(server.platform),

@@ -3,6 +3,7 @@ import type { DataBundle, TopUpKind } from "@/contract/api/topups.contract";
 import {
   defineTexts,
   inEachLanguage,
+  type Language,
   type Localized,
 } from "@/contract/language";
 import { formatDataSize } from "@/contract/rules/data-size";
@@ -50,6 +51,10 @@ const texts = defineTexts({
   },
 });
 
+export function describeBundle(bundle: DataBundle, language: Language): string {
+  return `${formatDataSize(bundle.dataMb, language)} · ${texts[language].days(bundle.days)}`;
+}
+
 interface TopUpFacts {
   kind: TopUpKind;
   target: string;
@@ -71,10 +76,7 @@ export function describeTopUp({
     const lines = [{ label: t.target[kind], value: shownTarget }];
     if (holder) lines.push({ label: t.holder, value: holder });
     if (bundle)
-      lines.push({
-        label: t.bundle,
-        value: `${formatDataSize(bundle.dataMb, language)} · ${t.days(bundle.days)}`,
-      });
+      lines.push({ label: t.bundle, value: describeBundle(bundle, language) });
     return {
       title: t.title[kind].replace("#", () => operatorName),
       detail: holder ?? shownTarget,
