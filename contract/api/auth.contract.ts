@@ -2,7 +2,11 @@ import { z } from "zod";
 import { defineEndpoints, noOutput } from "../endpoint";
 import { problem } from "../field-messages";
 import { emailField, parseWithin, phoneField } from "../fields";
+import { formatPhone } from "../rules/phone";
 import { userSchema, type Role } from "./users.contract";
+
+export const SIGN_IN_METHODS = ["phone", "email"] as const;
+export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -18,6 +22,10 @@ export interface AccessClaims {
 
 export function isEmail(identifier: string): boolean {
   return identifier.includes("@");
+}
+
+export function formatIdentifier(identifier: string): string {
+  return isEmail(identifier) ? identifier : formatPhone(identifier);
 }
 
 /** An e-mail address or a mobile number. */

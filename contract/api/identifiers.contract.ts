@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { defineEndpoints } from "../endpoint";
-import { codeField, codeSentSchema, identifierField } from "./auth.contract";
+import {
+  codeField,
+  codeSentSchema,
+  identifierField,
+  SIGN_IN_METHODS,
+} from "./auth.contract";
 import { userSchema } from "./users.contract";
-
-export const SIGN_IN_METHODS = ["phone", "email"] as const;
-export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 
 export const identifierEndpoints = defineEndpoints({
   sendCode: {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints, noInput } from "../endpoint";
+import { SIGN_IN_METHODS } from "./auth.contract";
 import { PAYMENT_METHODS } from "./payments.contract";
 
 export const SERVICE_NAMES = [
@@ -16,7 +17,7 @@ export type ServiceName = (typeof SERVICE_NAMES)[number];
 const configSchema = z.object({
   services: z.array(z.enum(SERVICE_NAMES)),
   paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
-  signInMethods: z.array(z.enum(["phone", "email"])),
+  signInMethods: z.array(z.enum(SIGN_IN_METHODS)),
   serverTime: z.string(),
 });
 export type ServerConfig = z.infer<typeof configSchema>;

@@ -6,6 +6,7 @@ const SECTIONS = [
   "checkout",
   "esims",
   "family",
+  "help",
   "host",
   "messages",
   "orders",

@@ -65,6 +65,8 @@ test("signing out leaves nothing of the account on the phone", async ({
   await phone.sees("Rechargement du solde");
   await phone.tap("Compte");
   await phone.tap("Se déconnecter");
+  await phone.sees("seront retirés de ce téléphone");
+  await phone.tap("Se déconnecter");
   await phone.sees("Recevoir un code");
   await expect
     .poll(() =>

@@ -1,16 +1,16 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { formatPhone } from "@/contract/rules/phone";
-import { accountQuery, signOut } from "@/core/auth/auth.actions";
+import { accountQuery } from "@/core/auth/auth.actions";
 import { useRole } from "@/presentation/auth/hooks/useRole";
-import { Button } from "@/presentation/components/Button";
 import { Loaded } from "@/presentation/components/feedback/Loaded";
-import { IconDisc } from "@/presentation/components/Icon";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { LinkMenu, type MenuLink } from "@/presentation/components/LinkMenu";
-import { RowCard } from "@/presentation/components/RowCard";
+import { Menu, MenuRow } from "@/presentation/components/MenuRow";
 import { useRead } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { accountTexts } from "../account.texts";
+import { IdentityCard } from "../components/IdentityCard";
+import { SignOutButton } from "../components/SignOutButton";
 
 const PURCHASE_LINKS: MenuLink[] = [
   { route: "/receipts", icon: "receipt", fr: "Reçus", en: "Receipts" },
@@ -35,24 +35,21 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen place="tab" title={t.title}>
       <Loaded query={useRead(accountQuery)}>
-        {({ name, phone, email }) => (
-          <RowCard
-            leading={<IconDisc name="person" size={56} />}
-            title={name}
-            detail={phone ? formatPhone(phone) : (email ?? "")}
-          />
-        )}
+        {(user) => <IdentityCard user={user} />}
       </Loaded>
       <LinkMenu links={PURCHASE_LINKS} />
       <LinkMenu
         links={useRole() === "staff" ? [HOST_LINK, ADMIN_LINK] : [HOST_LINK]}
       />
-      <Button
-        variant="danger"
-        icon="log-out-outline"
-        label={t.signOut}
-        onPress={signOut}
-      />
+      <Menu>
+        <MenuRow
+          icon="settings"
+          label={t.settings}
+          detail={t.settingsDetail}
+          onPress={() => router.push("/settings")}
+        />
+      </Menu>
+      <SignOutButton />
     </Screen>
   );
 }

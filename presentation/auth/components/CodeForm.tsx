@@ -1,8 +1,7 @@
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useState, type ReactNode } from "react";
 import { z } from "zod";
-import { codeField, isEmail } from "@/contract/api/auth.contract";
-import { formatPhone } from "@/contract/rules/phone";
+import { codeField, formatIdentifier } from "@/contract/api/auth.contract";
 import { serverNow } from "@/core/system/server-time";
 import { AppText } from "@/presentation/components/AppText";
 import { TextField } from "@/presentation/components/forms/TextField";
@@ -45,11 +44,7 @@ export function CodeForm({
   return (
     <>
       <AppText>
-        {t.codeSent(
-          isEmail(identifier)
-            ? identifier
-            : formatPhone(identifier).replaceAll(" ", "\u00a0"),
-        )}
+        {t.codeSent(formatIdentifier(identifier).replaceAll(" ", "\u00a0"))}
       </AppText>
       <TextField
         control={form.control}

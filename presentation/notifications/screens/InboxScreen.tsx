@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { InboxItem } from "@/contract/api/notifications.contract";
 import {
   inboxQuery,
   markNotificationsRead,
@@ -8,7 +7,7 @@ import {
 } from "@/core/notifications/notifications.actions";
 import { formatInstant } from "@/helpers/dates";
 import { AppText } from "@/presentation/components/AppText";
-import { IconDisc, type IconName } from "@/presentation/components/Icon";
+import { IconDisc } from "@/presentation/components/Icon";
 import { ListScreen } from "@/presentation/components/layout/ListScreen";
 import { RowCard } from "@/presentation/components/RowCard";
 import { WriteButton } from "@/presentation/components/WriteButton";
@@ -16,16 +15,7 @@ import { usePagedRead } from "@/presentation/hooks/useRead";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
 import { useWrite } from "@/presentation/hooks/useWrite";
 import { notificationTexts } from "../notifications.texts";
-
-const TOPIC_ICONS: Record<InboxItem["topic"], IconName> = {
-  payments: "card",
-  account: "person",
-  messages: "chatbubble",
-  trips: "airplane",
-  shop: "shirt",
-  hosting: "home",
-  family: "people",
-};
+import { TOPIC_ICONS } from "../topic-icons";
 
 export function InboxScreen(): ReactNode {
   const t = useTexts(notificationTexts);

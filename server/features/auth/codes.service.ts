@@ -5,8 +5,8 @@ import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   isEmail,
+  type SignInMethod,
 } from "@/contract/api/auth.contract";
-import type { SignInMethod } from "@/contract/api/identifiers.contract";
 import { DEVICE_HEADER } from "@/contract/endpoint";
 import type { Language } from "@/contract/language";
 import type { Mailer, SmsSender } from "@/server/platform/messaging.interface";

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { isEmail } from "@/contract/api/auth.contract";
-import type { SignInMethod } from "@/contract/api/identifiers.contract";
+import { isEmail, type SignInMethod } from "@/contract/api/auth.contract";
 import type { Role, User, userEndpoints } from "@/contract/api/users.contract";
 import type { InputOf } from "@/contract/endpoint";
 import type { Language } from "@/contract/language";

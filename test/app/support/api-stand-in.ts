@@ -13,6 +13,7 @@ export const user = {
   balanceXof: 0,
   blockedUserIds: [],
   mutedTopics: [],
+  createdAt: "2027-01-05T10:00:00.000Z",
 };
 
 export function tokensFor({

@@ -1,0 +1,1 @@
+export { NotificationChoicesScreen as default } from "@/presentation/account/screens/NotificationChoicesScreen";
