@@ -12,6 +12,7 @@ import { notificationsFeature } from "./features/notifications/notifications.rou
 import { paymentsFeature } from "./features/payments/payments.routes";
 import { purchasesFeature } from "./features/purchases/purchases.routes";
 import { Purchases } from "./features/purchases/purchases.service";
+import { shopFeature } from "./features/shop/shop.routes";
 import { systemFeature } from "./features/system/system.routes";
 import { topUpsFeature } from "./features/topups/topups.routes";
 import { createTopUps } from "./features/topups/topups.service";
@@ -47,6 +48,7 @@ export async function createServer(services: Services): Promise<Server> {
     walletFeature(platform, purchases, providerMethods.length > 0),
     flightsFeature(platform, purchases, services.flightSupplier),
     travellersFeature(platform),
+    shopFeature(platform, purchases),
     topUpsFeature(platform, topUps),
     whatsAppFeature(platform, services, {
       purchases,

@@ -17,6 +17,8 @@ export interface Reservation {
     tx: Transaction,
     purchase: { id: string; userId: string },
   ): Promise<unknown> | void;
+  /** Runs after the hold is rolled back, and may throw a refusal in place of a constraint's error. */
+  explain?(error: unknown): Promise<void>;
 }
 
 export type DeliveryOutcome =

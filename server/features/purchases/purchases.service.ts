@@ -109,7 +109,13 @@ export class Purchases extends LifeCycle {
     if (earlier) return earlier.id;
 
     try {
-      const { amount, description, quiet = false, hold } = await price();
+      const {
+        amount,
+        description,
+        quiet = false,
+        hold,
+        explain,
+      } = await price();
       const purchase = {
         id: randomUUID(),
         userId: buyer.user.id,
@@ -118,18 +124,23 @@ export class Purchases extends LifeCycle {
         description,
         quiet,
       };
-      await db.transaction((tx) => {
-        insertPurchase(
-          tx,
-          {
-            ...purchase,
-            deadline: holdFrom(tx.now),
-            createdAt: tx.now.toISOString(),
-          },
-          buyer.requestKey,
-        );
-        return hold(tx, purchase);
-      });
+      await db
+        .transaction((tx) => {
+          insertPurchase(
+            tx,
+            {
+              ...purchase,
+              deadline: holdFrom(tx.now),
+              createdAt: tx.now.toISOString(),
+            },
+            buyer.requestKey,
+          );
+          return hold(tx, purchase);
+        })
+        .catch(async (error: unknown) => {
+          await explain?.(error);
+          throw error;
+        });
       return purchase.id;
     } catch (error) {
       // A twin request may have won meanwhile, and taken the key or the last unit.
