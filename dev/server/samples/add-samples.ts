@@ -1,8 +1,10 @@
 import type { DevServer } from "../dev-server";
 import { addSampleAccounts } from "./accounts.samples";
+import { addSampleShop } from "./shop.samples";
 
 const SAMPLES: Record<string, (server: DevServer) => Promise<void>> = {
   accounts: addSampleAccounts,
+  shop: addSampleShop,
 };
 
 /** Each set is added once to a database, so what a developer then changes stays changed. */
