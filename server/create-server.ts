@@ -13,6 +13,12 @@ import { paymentsFeature } from "./features/payments/payments.routes";
 import { purchasesFeature } from "./features/purchases/purchases.routes";
 import { Purchases } from "./features/purchases/purchases.service";
 import { shopFeature } from "./features/shop/shop.routes";
+import { calendarsFeature } from "./features/calendars/calendars.routes";
+import { calendarSyncFeature } from "./features/calendars/sync.routes";
+import { payoutsFeature } from "./features/payouts/payouts.routes";
+import { propertiesFeature } from "./features/properties/properties.routes";
+import { withdrawHolds } from "./features/stays/holds.service";
+import { staysFeature } from "./features/stays/stays.routes";
 import { systemFeature } from "./features/system/system.routes";
 import { topUpsFeature } from "./features/topups/topups.routes";
 import { createTopUps } from "./features/topups/topups.service";
@@ -48,6 +54,13 @@ export async function createServer(services: Services): Promise<Server> {
     walletFeature(platform, purchases, providerMethods.length > 0),
     flightsFeature(platform, purchases, services.flightSupplier),
     travellersFeature(platform),
+    propertiesFeature(platform, (tx, propertyId) =>
+      withdrawHolds(purchases, tx, { propertyId }),
+    ),
+    calendarsFeature(platform),
+    calendarSyncFeature(platform, services.downloadCalendar),
+    payoutsFeature(platform, codes, services.payoutSenders),
+    staysFeature(platform, purchases),
     shopFeature(platform, purchases),
     topUpsFeature(platform, topUps),
     whatsAppFeature(platform, services, {

@@ -5,6 +5,8 @@ import type { MediaStore } from "./features/media/media-store.interface";
 import type { EsimSupplier } from "./features/esims/esim-supplier.interface";
 import type { PushSender } from "./features/notifications/push-sender.interface";
 import type { PaymentProviders } from "./features/payments/payment-provider.interface";
+import type { CalendarDownloader } from "./features/calendars/calendar-downloader.interface";
+import type { PayoutSenders } from "./features/payouts/payout-sender.interface";
 import type { TopUpSupplier } from "./features/topups/topup-supplier.interface";
 import type { WhatsAppGateway } from "./features/whatsapp/whatsapp-gateway.interface";
 import type { Clock } from "./platform/clock";
@@ -22,6 +24,8 @@ export interface Services {
   push?: PushSender;
   whatsApp?: WhatsAppGateway;
   paymentProviders: PaymentProviders;
+  payoutSenders?: PayoutSenders;
+  downloadCalendar?: CalendarDownloader;
   flightSupplier?: FlightSupplier;
   topUpSupplier?: TopUpSupplier;
   esimSupplier?: EsimSupplier;

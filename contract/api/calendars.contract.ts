@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineEndpoints, noOutput } from "../endpoint";
+import { defineEndpoints } from "../endpoint";
 import { byId, dayField, idField, lineField } from "../fields";
 import { httpsLinkField } from "../property-fields";
 import { nightlyPriceField } from "./properties.contract";
@@ -155,6 +155,6 @@ export const calendarEndpoints = defineEndpoints({
     access: "user",
     summary: "Forget an imported calendar and its blocks",
     input: bySource,
-    output: noOutput,
+    output: calendarSyncSchema,
   },
 });

@@ -12,6 +12,7 @@ import {
 } from "../fields";
 import { pageOf, pageQuery } from "../page";
 import { httpsLinkField, pinField, townField } from "../property-fields";
+import { mediaListField, mediaSchema } from "./media.contract";
 
 export const MAX_GUESTS = 16;
 export const MAX_PROPERTY_MEDIA = 30;
@@ -42,11 +43,6 @@ export const PROPERTY_STATUSES = [
 ] as const;
 export type PropertyStatus = (typeof PROPERTY_STATUSES)[number];
 
-const mediaSchema = z.object({
-  type: z.enum(["image", "video"]),
-  url: z.string(),
-});
-
 /** What any signed-in user may see of a verified home. Its pin is the neighbourhood's, not the door's. */
 export const propertySchema = z.object({
   id: z.string(),
@@ -76,7 +72,7 @@ const amenitiesField = z
   .transform((chosen) =>
     AMENITIES.filter((amenity) => chosen.includes(amenity)),
   );
-const mediaField = z.array(mediaSchema).max(MAX_PROPERTY_MEDIA);
+const mediaField = mediaListField(0, MAX_PROPERTY_MEDIA);
 
 export const listingForm = z.object({
   title: lineField(80),
@@ -91,7 +87,7 @@ export const listingForm = z.object({
   nightlyXof: nightlyPriceField,
   amenities: amenitiesField.default([]),
   media: mediaField.refine(
-    (media) => media.some(({ type }) => type === "image"),
+    (media) => media.some(({ type }) => type === "photo"),
     problem({
       fr: "Ajoutez au moins une photo.",
       en: "Add at least one photo.",

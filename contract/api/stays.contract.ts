@@ -50,6 +50,16 @@ const searchQuery = pageQuery
   .refine(
     ({ city, near }) => city !== undefined || near !== undefined,
     problem({ fr: "Choisissez une ville.", en: "Choose a city." }, "city"),
+  )
+  .refine(
+    ({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice,
+    problem(
+      {
+        fr: "Le maximum doit dépasser le minimum.",
+        en: "The maximum must be above the minimum.",
+      },
+      "maxPrice",
+    ),
   );
 export type StaySearch = z.output<typeof searchQuery>;
 

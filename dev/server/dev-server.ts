@@ -12,6 +12,7 @@ import type { Services } from "@/server/services.interface";
 import { createDatabaseIfMissing } from "./database";
 import { devPage } from "./dev-page";
 import { loginsPanel } from "./samples/accounts.samples";
+import { standInCalendarSite } from "./stand-ins/calendar-site";
 import { checkoutPanel } from "./stand-ins/checkout-page";
 import { esimPanel } from "./stand-ins/esim-panel";
 import { standInEsimSupplier } from "./stand-ins/esim-supplier";
@@ -28,6 +29,7 @@ import {
   type SentMessage,
 } from "./stand-ins/outbox";
 import { standInProvider } from "./stand-ins/payment-provider";
+import { standInPayoutSender } from "./stand-ins/payout-sender";
 import { prepareRecords, Records } from "./stand-ins/records";
 import { standInTopUpSupplier } from "./stand-ins/topup-supplier";
 import { standInWhatsApp } from "./stand-ins/whatsapp";
@@ -106,6 +108,8 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
     ),
     flightSupplier: standInFlightSupplier(flightBooks(records), clock),
     whatsApp: standInWhatsApp(outbox, records("whatsapp")),
+    payoutSenders: { wave: standInPayoutSender(records("payouts")) },
+    downloadCalendar: standInCalendarSite(clock),
     topUpSupplier: standInTopUpSupplier(records("topups")),
     esimSupplier: standInEsimSupplier(records("esims"), records("esim-usage")),
   };

@@ -93,7 +93,7 @@ create table booked_nights (
   property_id uuid not null,
   night date not null,
   booking_id uuid not null references stay_bookings,
-  primary key (property_id, night)
+  primary key (property_id, night) include (booking_id)
 );
 
 create table payout_accounts (

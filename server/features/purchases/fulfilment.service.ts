@@ -8,7 +8,7 @@ import { advancePurchase, lockPurchase } from "./purchases.queries";
 import { announcements } from "./purchases.texts";
 
 /** Far longer than a call may last, so a request that the supplier lacks is no longer on its way. */
-const NEVER_ARRIVED_MINUTES = 5;
+export const NEVER_ARRIVED_MINUTES = 5;
 
 /** Sends a paid purchase to its supplier or, if that has begun, asks what became of it. Safe to repeat. */
 export async function fulfil(
