@@ -33,6 +33,10 @@ export function receiptRoute(purchaseId: string): string {
   return `/receipts/${purchaseId}`;
 }
 
+export function helpRoute(purchaseId: string): string {
+  return `/help/${purchaseId}`;
+}
+
 const PRODUCT_SECTIONS: Record<Purpose, string> = {
   order: "/orders",
   stay: "/trips/stay",

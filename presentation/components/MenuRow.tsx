@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
+import { CountBadge } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 
 interface Props {
   icon: IconName;
   label: string;
   detail?: string;
+  count?: number;
   danger?: boolean;
   onPress(): void;
 }
@@ -20,6 +22,7 @@ export function MenuRow({
   icon,
   label,
   detail,
+  count = 0,
   danger,
   onPress,
 }: Props): ReactNode {
@@ -36,6 +39,7 @@ export function MenuRow({
         </AppText>
         {detail ? <AppText variant="caption">{detail}</AppText> : null}
       </View>
+      <CountBadge count={count} />
       <Icon name="chevron-forward" color="muted" size={18} />
     </Pressable>
   );

@@ -25,7 +25,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
       {steps.map(({ label, at, isSetback }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <View key={label} role="listitem" className="flex-row gap-3">
+          <View key={index} role="listitem" className="flex-row gap-3">
             <View className="items-center">
               <Icon
                 {...(at ? MARKS[isSetback ? "setback" : "done"] : MARKS.ahead)}

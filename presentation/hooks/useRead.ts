@@ -33,7 +33,7 @@ export function useRead<Data>(
 
 export function usePagedRead<Item>(
   { queryKey, fetchPage }: PagedRead<Item>,
-  options?: { enabled?: boolean },
+  options?: { enabled?: boolean; staleTime?: number },
 ): LoadableList<Item> {
   const query = useInfiniteQuery({
     queryKey,

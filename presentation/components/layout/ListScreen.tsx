@@ -11,7 +11,8 @@ import { ScreenFrame, type FrameProps } from "./ScreenFrame";
 interface Props<Item> extends FrameProps {
   list: LoadableList<Item>;
   renderItem(item: Item, index: number): ReactElement;
-  empty: EmptyStateProps;
+  /** Undefined while the header is all that there is to show. */
+  empty: EmptyStateProps | undefined;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
 }
@@ -41,7 +42,9 @@ export function ListScreen<Item extends { id: string }>({
           header ? <View className="gap-4 pb-4">{header}</View> : null
         }
         ListEmptyComponent={
-          <Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>
+          <Loaded query={list}>
+            {() => empty && <EmptyState {...empty} />}
+          </Loaded>
         }
         ListFooterComponent={list.isLoadingMore ? <Spinner /> : null}
       />

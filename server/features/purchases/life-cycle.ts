@@ -47,6 +47,10 @@ type Delivery = Omit<
   "status"
 >;
 
+export function receiptNumber(year: number, position: number): string {
+  return `SMG-${year}-${String(position).padStart(6, "0")}`;
+}
+
 /** Every move from one purchase state to another. A method that takes `tx` needs the purchase locked. */
 export class LifeCycle implements Settlement {
   private readonly products = new Map<Purpose, Product>();
@@ -156,7 +160,7 @@ export class LifeCycle implements Settlement {
     const delivered = advancePurchase(tx, purchase, {
       state: "delivered",
       deliveredAt: tx.now.toISOString(),
-      receiptNo: `SMG-${tx.now.getUTCFullYear()}-${String(purchase.seq).padStart(6, "0")}`,
+      receiptNo: receiptNumber(tx.now.getUTCFullYear(), purchase.seq),
       codes,
       ...(description && { description }),
     });
@@ -199,12 +203,16 @@ export class LifeCycle implements Settlement {
     return failed;
   }
 
+  isRefundable({ state, purpose }: PurchaseRow): boolean {
+    return (
+      state === "paid" ||
+      (state === "delivered" && !this.productFor(purpose)?.isFinal)
+    );
+  }
+
   /** Refunds something paid or delivered. While a supplier's answer is unknown, it refuses. */
   async cancel(tx: Transaction, purchase: PurchaseRow): Promise<void> {
-    const isReturnable =
-      purchase.state === "delivered" &&
-      !this.productFor(purchase.purpose)?.isFinal;
-    if (purchase.state !== "paid" && !isReturnable) throw notRefundable();
+    if (!this.isRefundable(purchase)) throw notRefundable();
     await this.refund(tx, purchase, "cancelled");
   }
 
