@@ -5,6 +5,7 @@ import {
   addressOf,
   count,
   credential,
+  internationalNumber,
   listOf,
   secret,
   secureAddress,
@@ -62,6 +63,14 @@ const providerSettings = {
     KANNEL_USERNAME: z.string(),
     KANNEL_PASSWORD: z.string(),
     KANNEL_FROM: z.string(),
+  }),
+  whatsApp: z.object({
+    WHATSAPP_API_URL: secureAddress.default("https://graph.facebook.com/v26.0"),
+    WHATSAPP_NUMBER: internationalNumber,
+    WHATSAPP_PHONE_NUMBER_ID: credential,
+    WHATSAPP_ACCESS_TOKEN: credential,
+    WHATSAPP_APP_SECRET: credential,
+    WHATSAPP_VERIFY_TOKEN: secret,
   }),
 };
 

@@ -4,6 +4,7 @@ import { createKannelSms } from "./adapters/kannel-sms";
 import { createOrangePayments } from "./adapters/orange-money/orange-payments";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { createWavePayments } from "./adapters/wave/wave-payments";
+import { createCloudApi } from "./adapters/whatsapp/cloud-api";
 import type { Environment } from "./environment";
 import { systemClock as clock } from "./platform/clock";
 import { createLogger } from "./platform/log";
@@ -32,6 +33,14 @@ export function realServices(env: Environment): Services {
     password: env.kannel.KANNEL_PASSWORD,
     from: env.kannel.KANNEL_FROM,
   };
+  const whatsApp = env.whatsApp && {
+    apiUrl: env.whatsApp.WHATSAPP_API_URL,
+    number: env.whatsApp.WHATSAPP_NUMBER,
+    phoneNumberId: env.whatsApp.WHATSAPP_PHONE_NUMBER_ID,
+    accessToken: env.whatsApp.WHATSAPP_ACCESS_TOKEN,
+    appSecret: env.whatsApp.WHATSAPP_APP_SECRET,
+    verifyToken: env.whatsApp.WHATSAPP_VERIFY_TOKEN,
+  };
 
   return {
     settings: {
@@ -49,6 +58,7 @@ export function realServices(env: Environment): Services {
     mediaStore: createFolderMediaStore(env.MEDIA_DIR),
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     sms: kannel && createKannelSms(kannel),
+    whatsApp: whatsApp && createCloudApi(whatsApp),
     paymentProviders: {
       wave: wave && createWavePayments(wave, clock),
       orange_money: orangeMoney && createOrangePayments(orangeMoney, clock),

@@ -12,6 +12,14 @@ export const credential = z
   .string()
   .regex(/^[!-~]+$/, "must have no space or accented letter");
 
+/** As E.164. Unlike a user's number, it may be a fixed line. */
+export const internationalNumber = z
+  .string()
+  .transform((typed) => typed.replace(/[\s.()-]/g, "").replace(/^00/, "+"))
+  .pipe(
+    z.string().regex(/^\+\d{8,15}$/, "must start with + and a country code"),
+  );
+
 export const count = z.coerce
   .number({ errorMap: (issue) => ({ message: describeBadCount(issue) }) })
   .int()
