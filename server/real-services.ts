@@ -1,9 +1,11 @@
 import path from "node:path";
+import { createCalendarDownloader } from "./adapters/calendar-downloader";
 import { createFolderMediaStore } from "./adapters/folder-media-store";
 import { createKannelSms } from "./adapters/kannel-sms";
 import { createOrangePayments } from "./adapters/orange-money/orange-payments";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { createWavePayments } from "./adapters/wave/wave-payments";
+import { createWavePayouts } from "./adapters/wave/wave-payouts";
 import { createCloudApi } from "./adapters/whatsapp/cloud-api";
 import type { Environment } from "./environment";
 import { systemClock as clock } from "./platform/clock";
@@ -59,6 +61,8 @@ export function realServices(env: Environment): Services {
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     sms: kannel && createKannelSms(kannel),
     whatsApp: whatsApp && createCloudApi(whatsApp),
+    downloadCalendar: createCalendarDownloader(),
+    payoutSenders: { wave: wave && createWavePayouts(wave, clock) },
     paymentProviders: {
       wave: wave && createWavePayments(wave, clock),
       orange_money: orangeMoney && createOrangePayments(orangeMoney, clock),
