@@ -5,6 +5,7 @@ import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
 import { esimsFeature } from "./features/esims/esims.routes";
 import { deletionFeature } from "./features/deletion/deletion.routes";
+import { deskFeature } from "./features/desk/desk.routes";
 import { flightsFeature } from "./features/flights/flights.routes";
 import { travellersFeature } from "./features/flights/travellers.routes";
 import { mediaFeature } from "./features/media/media.routes";
@@ -70,6 +71,7 @@ export async function createServer(services: Services): Promise<Server> {
       responders: [],
     }),
     esimsFeature(platform, purchases, services.esimSupplier),
+    deskFeature(platform, purchases, paymentProviders),
   ];
 
   return assembleServer(platform, sessions.authenticate, [

@@ -10,6 +10,7 @@ import { repeatPurchase } from "@/core/purchases/purchases.actions";
 import { useReserve } from "@/presentation/checkout/hooks/useReserve";
 import { Button } from "@/presentation/components/Button";
 import { WriteButton } from "@/presentation/components/WriteButton";
+import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { receiptTexts } from "../receipts.texts";
 
@@ -48,6 +49,7 @@ export function ReceiptActions({
           onPress={() => repeat.run({ id })}
         />
       )}
+      <NeedHelpButton purchaseId={id} />
     </>
   );
 }

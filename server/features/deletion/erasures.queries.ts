@@ -57,3 +57,9 @@ export async function hasOpenPurchase(
     select from purchases where user_id = ${userId} and state in ('awaiting_payment', 'paid', 'sending') limit 1`);
   return open > 0;
 }
+
+/** How to reach each user, including a deleted one whose contact is still kept. */
+export const selectContacts = sql`
+  select id, deleted_at, suspended_at, coalesce(kept.name, users.name) as name, coalesce(kept.phone, users.phone) as phone,
+    coalesce(kept.email, users.email) as email
+  from users left join erasures kept on kept.user_id = id`;
