@@ -37,6 +37,10 @@ export function helpRoute(purchaseId: string): string {
   return `/help/${purchaseId}`;
 }
 
+export function threadRoute(conversationId: string): string {
+  return `/messages/${conversationId}`;
+}
+
 const PRODUCT_SECTIONS: Record<Purpose, string> = {
   order: "/orders",
   stay: "/trips/stay",

@@ -100,6 +100,15 @@ export function saveDeviceToken(
     values (${token}, ${platform}, ${user.id}, ${user.sessionId}) on conflict do nothing`);
 }
 
+export function withdrawNotifications(
+  tx: Transaction,
+  { userId, topic, route }: Pick<Notice, "userId" | "topic" | "route">,
+): void {
+  tx.queue(
+    sql`delete from notifications where user_id = ${userId} and topic = ${topic} and route = ${route}`,
+  );
+}
+
 export function deleteNotifications(tx: Transaction, userId: string): void {
   tx.queue(sql`delete from notifications where user_id = ${userId}`);
 }

@@ -1,3 +1,5 @@
+import { user } from "./api-stand-in";
+
 /** An in-memory socket that signs anyone in and echoes an ack for each message. */
 export function memorySocket() {
   let listener;
@@ -13,8 +15,19 @@ export function memorySocket() {
       send(text) {
         const frame = JSON.parse(text);
         sent.push(frame);
+        const message = {
+          ...frame,
+          id: frame.clientId,
+          seq: sent.length,
+          senderId: user.id,
+          sentAt: new Date().toISOString(),
+        };
         void Promise.resolve().then(() =>
-          receive({ ...frame, type: replies[frame.type] }),
+          receive({
+            type: replies[frame.type],
+            clientId: frame.clientId,
+            message,
+          }),
         );
       },
     };
