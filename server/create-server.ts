@@ -3,12 +3,15 @@ import { PROVIDER_METHODS } from "@/contract/api/payments.contract";
 import { authFeature } from "./features/auth/auth.routes";
 import { createCodes } from "./features/auth/codes.service";
 import { createSessions } from "./features/auth/sessions.service";
+import { messageReports, userReports } from "./features/chat/chat-reports";
+import { chatFeature } from "./features/chat/chat.routes";
 import { esimsFeature } from "./features/esims/esims.routes";
 import { deletionFeature } from "./features/deletion/deletion.routes";
 import { deskFeature } from "./features/desk/desk.routes";
 import { flightsFeature } from "./features/flights/flights.routes";
 import { travellersFeature } from "./features/flights/travellers.routes";
 import { mediaFeature } from "./features/media/media.routes";
+import { moderationFeature } from "./features/moderation/moderation.routes";
 import { notificationsFeature } from "./features/notifications/notifications.routes";
 import { paymentsFeature } from "./features/payments/payments.routes";
 import { purchasesFeature } from "./features/purchases/purchases.routes";
@@ -18,6 +21,8 @@ import { calendarsFeature } from "./features/calendars/calendars.routes";
 import { calendarSyncFeature } from "./features/calendars/sync.routes";
 import { payoutsFeature } from "./features/payouts/payouts.routes";
 import { propertiesFeature } from "./features/properties/properties.routes";
+import { propertyReports } from "./features/properties/property-reports";
+import type { TakeDownListener } from "./features/properties/verification.service";
 import { withdrawHolds } from "./features/stays/holds.service";
 import { staysFeature } from "./features/stays/stays.routes";
 import { systemFeature } from "./features/system/system.routes";
@@ -44,6 +49,8 @@ export async function createServer(services: Services): Promise<Server> {
   const purchases = new Purchases(platform, paymentProviders);
   const topUps =
     topUpSupplier && createTopUps(platform, purchases, topUpSupplier);
+  const onTakeDown: TakeDownListener = (tx, propertyId) =>
+    withdrawHolds(purchases, tx, { propertyId });
 
   const features: Feature[] = [
     usersFeature(platform),
@@ -55,9 +62,7 @@ export async function createServer(services: Services): Promise<Server> {
     walletFeature(platform, purchases, providerMethods.length > 0),
     flightsFeature(platform, purchases, services.flightSupplier),
     travellersFeature(platform),
-    propertiesFeature(platform, (tx, propertyId) =>
-      withdrawHolds(purchases, tx, { propertyId }),
-    ),
+    propertiesFeature(platform, onTakeDown),
     calendarsFeature(platform),
     calendarSyncFeature(platform, services.downloadCalendar),
     payoutsFeature(platform, codes, services.payoutSenders),
@@ -71,6 +76,16 @@ export async function createServer(services: Services): Promise<Server> {
       responders: [],
     }),
     esimsFeature(platform, purchases, services.esimSupplier),
+    chatFeature(platform),
+    moderationFeature(
+      platform,
+      {
+        message: messageReports(platform),
+        property: propertyReports(platform, onTakeDown),
+        user: userReports,
+      },
+      (tx, hostId) => withdrawHolds(purchases, tx, { hostId }),
+    ),
     deskFeature(platform, purchases, paymentProviders),
   ];
 

@@ -10,7 +10,8 @@ import type { Page, PageQuery } from "@/contract/page";
 import { placeKey, readPlace } from "@/contract/rules/towns";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
-import { sql } from "@/server/platform/sql";
+import { sql, type Statement } from "@/server/platform/sql";
+import { isReportedBy } from "../moderation/reports.queries";
 
 export interface PropertyRow extends OwnProperty, ReviewedProperty {
   exportToken: string;
@@ -31,12 +32,17 @@ const privateColumns = sql`
 export const isBookable = sql`
   properties.status = 'verified' and (select suspended_at is null from users where id = properties.host_id)`;
 
+/** A guest no longer sees a property that they reported. */
+export const isShownTo = (guestId: string): Statement =>
+  sql`${isBookable} and not ${isReportedBy(guestId, "property", sql`properties.id`)}`;
+
 export function findBookable(
   connection: Connection,
   id: string,
+  guestId: string,
 ): Promise<Property | undefined> {
   return connection.first(sql`
-    select ${publicColumns}, ${detailColumns} from properties where id = ${id} and ${isBookable}`);
+    select ${publicColumns}, ${detailColumns} from properties where id = ${id} and ${isShownTo(guestId)}`);
 }
 
 export function findProperty(

@@ -12,7 +12,8 @@ import { placeKey, readPlace } from "@/contract/rules/towns";
 import type { Connection } from "@/server/platform/database";
 import { sql, type Statement } from "@/server/platform/sql";
 import { isFree, subtotalOf } from "../calendars/calendars.queries";
-import { isBookable, publicColumns } from "../properties/properties.queries";
+import { hasBlocked } from "../moderation/blocks.queries";
+import { isShownTo, publicColumns } from "../properties/properties.queries";
 
 /** So near the equator, a degree is as long in both directions to within 2%. */
 const KM_PER_DEGREE = 111;
@@ -74,7 +75,8 @@ export async function searchStays(
         and capacity >= ${guests}
         ${commune ? sql`and commune_key = ${placeKey(commune)}` : sql``}
         ${amenities.length > 0 ? sql`and amenities @> ${amenities}` : sql``}
-        and ${isFree(search, guestId)} ${priceFilter(search)} and ${isBookable}
+        and ${isFree(search, guestId)} ${priceFilter(search)}
+        and ${isShownTo(guestId)} and not ${hasBlocked(guestId, sql`host_id`)}
       order by ${order} fetch first (${limit + 1}) rows with ties
     ) properties
     order by rank, seq limit ${limit + 1}`);

@@ -38,7 +38,7 @@ export function staysFeature(
       }),
       route(stayEndpoints.get, async ({ user, input }) => {
         const [property, days] = await Promise.all([
-          findBookable(db, input.id),
+          findBookable(db, input.id, user.id),
           listDays(db, input.id, dayInAbidjan(clock.now()), user.id),
         ]);
         if (!property) throw homeUnlisted();
