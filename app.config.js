@@ -39,6 +39,12 @@ module.exports = {
     themeColor: palette.header,
     favicon: asset("images/favicon.png"),
   },
+  extra: {
+    hasMapKey: {
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+    },
+  },
   plugins: [
     ["expo-router", { sitemap: false }],
     [

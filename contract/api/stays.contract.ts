@@ -22,6 +22,26 @@ import {
 export const NEARBY_KM = 50;
 
 export const priceBoundField = amountField(0, MAX_NIGHTLY_XOF);
+
+export function priceBoundsInOrder(
+  {
+    minPrice = 0,
+    maxPrice = Infinity,
+  }: { minPrice?: number; maxPrice?: number },
+  context: z.RefinementCtx,
+): void {
+  if (minPrice > maxPrice)
+    context.addIssue(
+      problem(
+        {
+          fr: "Le maximum doit dépasser le minimum.",
+          en: "The maximum must be above the minimum.",
+        },
+        "maxPrice",
+      ),
+    );
+}
+
 const stayDates = { checkIn: dayField, checkOut: dayField };
 
 const searchQuery = pageQuery
@@ -51,16 +71,7 @@ const searchQuery = pageQuery
     ({ city, near }) => city !== undefined || near !== undefined,
     problem({ fr: "Choisissez une ville.", en: "Choose a city." }, "city"),
   )
-  .refine(
-    ({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice,
-    problem(
-      {
-        fr: "Le maximum doit dépasser le minimum.",
-        en: "The maximum must be above the minimum.",
-      },
-      "maxPrice",
-    ),
-  );
+  .superRefine(priceBoundsInOrder);
 export type StaySearch = z.output<typeof searchQuery>;
 
 const stayResultSchema = propertySchema
@@ -118,6 +129,11 @@ export const stayBookingSchema = z.object({
 });
 export type StayBooking = z.infer<typeof stayBookingSchema>;
 
+export const RULES_NOT_ACCEPTED = {
+  fr: "Acceptez le règlement intérieur pour réserver.",
+  en: "Accept the house rules to book.",
+};
+
 const bookingRequest = z.object({
   propertyId: idField,
   ...stayDates,
@@ -125,13 +141,7 @@ const bookingRequest = z.object({
   rulesAccepted: z
     .boolean()
     .default(false)
-    .refine(
-      (accepted): boolean => accepted,
-      problem({
-        fr: "Acceptez le règlement intérieur pour réserver.",
-        en: "Accept the house rules to book.",
-      }),
-    ),
+    .refine((accepted): boolean => accepted, problem(RULES_NOT_ACCEPTED)),
 });
 export type BookingRequest = Omit<
   z.output<typeof bookingRequest>,

@@ -23,17 +23,11 @@ export function priceStay(subtotal: number): StayPrice {
   };
 }
 
-/** `days` holds the nights that have a price of their own. */
 export function quoteStay(
   dates: StayDates,
-  nightlyXof: number,
-  days: { date: string; priceXof: number | null }[],
+  priceOf: (night: string) => number,
 ): StayPrice {
-  const prices = new Map(days.map((day) => [day.date, day.priceXof]));
   return priceStay(
-    listNights(dates).reduce(
-      (sum, night) => sum + (prices.get(night) ?? nightlyXof),
-      0,
-    ),
+    listNights(dates).reduce((sum, night) => sum + priceOf(night), 0),
   );
 }

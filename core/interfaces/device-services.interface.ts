@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+import type { MapViewProps } from "./map-view.interface";
 import type { PushGateway } from "./push-gateway.interface";
 import type { OpenSocket } from "./socket.interface";
 
@@ -5,5 +7,7 @@ import type { OpenSocket } from "./socket.interface";
 export interface DeviceServices {
   push: PushGateway;
   openSocket: OpenSocket;
+  /** Without it, stays are shown as a list alone. */
+  MapView?: ComponentType<MapViewProps>;
   requestReview(): Promise<void>;
 }

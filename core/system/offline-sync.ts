@@ -2,10 +2,12 @@ import type { Read } from "../api/queries";
 import { queryClient } from "../api/query-client";
 import { esimsQuery } from "../esims/esims.actions";
 import { receiptsQuery } from "../purchases/purchases.actions";
+import { stayBookingsQuery } from "../stays/stays.actions";
 
 const OFFLINE_LISTS: Read<unknown>[] = [
   // One line for each list that must open with no network.
   receiptsQuery,
+  stayBookingsQuery,
   esimsQuery,
 ];
 

@@ -18,6 +18,7 @@ export interface Loadable<Data> {
 
 export interface LoadableList<Item> extends Loadable<Item[]> {
   loadMore?(): void;
+  hasMore?: boolean;
   isLoadingMore?: boolean;
 }
 
@@ -49,6 +50,7 @@ export function usePagedRead<Item>(
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     error,
     refetch,
+    hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore: () => hasNextPage && !isFetching && query.fetchNextPage(),
   };

@@ -7,6 +7,7 @@ import {
   present,
   requestToken,
 } from "@/helpers/adapters/system-notifications.adapter";
+import { DeviceMap } from "../maps/device-map";
 
 /** The real services of the device on which the app runs. */
 export const deviceServices: DeviceServices = {
@@ -16,6 +17,7 @@ export const deviceServices: DeviceServices = {
     onNotification,
     register: (token, platform) => saveDeviceToken({ token, platform }),
   },
+  MapView: DeviceMap,
   openSocket: openWebSocket,
   requestReview,
 };

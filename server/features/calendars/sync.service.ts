@@ -3,6 +3,7 @@ import {
   type CalendarSource,
   type CalendarSync,
 } from "@/contract/api/calendars.contract";
+import { propertyRoute } from "@/contract/rules/stay-routes";
 import type { Transaction } from "@/server/platform/database";
 import { tryOutside } from "@/server/platform/outside-call";
 import type { Platform } from "@/server/platform/platform.interface";
@@ -34,7 +35,7 @@ function warnOfClash(
     userId: property.hostId,
     topic: "hosting",
     text: clashNotice(property.title),
-    route: `/host/properties/${property.id}/sync`,
+    route: propertyRoute(property.id, "sync"),
   });
 }
 

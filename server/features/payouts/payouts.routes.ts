@@ -3,6 +3,7 @@ import {
   payoutEndpoints,
   type PayoutAccount,
 } from "@/contract/api/payouts.contract";
+import { PAYOUTS_ROUTE } from "@/contract/rules/stay-routes";
 import { enqueueClaimed, handleJob } from "@/server/platform/jobs";
 import type { Feature, Platform } from "@/server/platform/platform.interface";
 import { route } from "@/server/platform/route";
@@ -18,12 +19,7 @@ import {
   saveAccount,
   wakePayouts,
 } from "./payouts.queries";
-import {
-  PAYOUTS_ROUTE,
-  retryPayout,
-  sendPayout,
-  sendPayoutJob,
-} from "./payouts.service";
+import { retryPayout, sendPayout, sendPayoutJob } from "./payouts.service";
 import { accountChangedNotice } from "./payouts.texts";
 
 export function payoutsFeature(

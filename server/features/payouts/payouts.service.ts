@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { addMinutes } from "date-fns/addMinutes";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { PayoutAccount } from "@/contract/api/payouts.contract";
+import { PAYOUTS_ROUTE } from "@/contract/rules/stay-routes";
 import type { Transaction } from "@/server/platform/database";
 import { enqueue, type Job } from "@/server/platform/jobs";
 import { tryOutside } from "@/server/platform/outside-call";
@@ -20,7 +21,6 @@ import {
 } from "./payouts.queries";
 import { payoutNotice, type PayoutNews } from "./payouts.texts";
 
-export const PAYOUTS_ROUTE = "/host/payouts";
 export const sendPayoutJob: Job<{ id: string }> = { name: "payouts_send" };
 
 type Method = PayoutAccount["method"];

@@ -1,5 +1,6 @@
 import type { PropertyStatus } from "@/contract/api/properties.contract";
 import { dayInAbidjan } from "@/contract/rules/nights";
+import { propertyRoute } from "@/contract/rules/stay-routes";
 import type { Transaction } from "@/server/platform/database";
 import type { Platform } from "@/server/platform/platform.interface";
 import { found } from "@/server/platform/refusal";
@@ -69,7 +70,7 @@ export function createJudge(
       userId: property.hostId,
       topic: "hosting",
       text: verdictNotice(property.title, verdict),
-      route: `/host/properties/${id}`,
+      route: propertyRoute(id),
     });
     return found(await findProperty(tx, id));
   };

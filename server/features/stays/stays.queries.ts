@@ -5,6 +5,7 @@ import type {
 import type { Page, PageQuery } from "@/contract/page";
 import { departureTime, listNights } from "@/contract/rules/nights";
 import type { StayPrice } from "@/contract/rules/stay-price";
+import type { Party } from "@/contract/rules/stay-routes";
 import type { Place } from "@/contract/rules/towns";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
@@ -75,7 +76,6 @@ export function findBooking(
   return connection.first(sql`${selectBookings(now)} where booking.id = ${id}`);
 }
 
-export type Party = "guest" | "host";
 const PARTY_COLUMNS: Record<Party, Statement> = {
   guest: sql`booking.guest_id`,
   host: sql`booking.host_id`,

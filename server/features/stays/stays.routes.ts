@@ -1,5 +1,6 @@
 import { stayEndpoints } from "@/contract/api/stays.contract";
 import { dayInAbidjan } from "@/contract/rules/nights";
+import { bookingRoute } from "@/contract/rules/stay-routes";
 import type { Feature, Platform } from "@/server/platform/platform.interface";
 import { found } from "@/server/platform/refusal";
 import { route } from "@/server/platform/route";
@@ -15,12 +16,7 @@ import {
   listPaidBookings,
 } from "./stays.queries";
 import { homeUnlisted, stayAhead } from "./stays.refusals";
-import {
-  bookingRoute,
-  cancelBooking,
-  seenBy,
-  stayProduct,
-} from "./stays.service";
+import { cancelBooking, seenBy, stayProduct } from "./stays.service";
 
 export function staysFeature(
   platform: Platform,

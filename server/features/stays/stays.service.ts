@@ -1,10 +1,7 @@
 import type { StayBooking } from "@/contract/api/stays.contract";
-import {
-  arrivalTime,
-  freeCancellationEnd,
-  payoutTime,
-} from "@/contract/rules/nights";
-import { productRoute } from "@/contract/rules/routes";
+import { payoutTime } from "@/contract/rules/nights";
+import { cancellationTerms } from "@/contract/rules/stay-cancellation";
+import { bookingRoute, type Party } from "@/contract/rules/stay-routes";
 import { priceStay } from "@/contract/rules/stay-price";
 import type { Transaction } from "@/server/platform/database";
 import type { Platform } from "@/server/platform/platform.interface";
@@ -16,18 +13,9 @@ import type { LifeCycle } from "../purchases/life-cycle";
 import type { Product } from "../purchases/product.interface";
 import { lockPurchase } from "../purchases/purchases.queries";
 import { priceBooking } from "./holds.service";
-import {
-  findBooking,
-  markCancelled,
-  markConfirmed,
-  type Party,
-} from "./stays.queries";
+import { findBooking, markCancelled, markConfirmed } from "./stays.queries";
 import { notCancellable, payoutStarted, refundLapsed } from "./stays.refusals";
 import { bookingNotice, type BookingNews } from "./stays.texts";
-
-export function bookingRoute(id: string, party: Party): string {
-  return party === "guest" ? productRoute("stay", id) : `/host/bookings/${id}`;
-}
 
 /** Anyone else finds nothing. */
 export function seenBy(
@@ -110,18 +98,13 @@ export async function cancelBooking(
   if (booking.status === "cancelled") return;
   if (booking.status === "pending_payment" && party === "guest")
     return void (await purchases.fail(tx, purchase, "abandoned"));
-  if (
-    booking.status !== "confirmed" ||
-    (party === "host" && tx.now >= arrivalTime(booking.checkIn))
-  )
-    throw notCancellable();
 
-  const isRefunded =
-    party === "host" || tx.now <= freeCancellationEnd(booking.checkIn);
+  const terms = cancellationTerms(booking, party, tx.now);
+  if (terms === "closed") throw notCancellable();
   // The free period may have ended while the guest was reading the question.
-  if (!isRefunded && !withoutRefund) throw refundLapsed();
+  if (terms === "no_refund" && !withoutRefund) throw refundLapsed();
   markCancelled(tx, booking, party);
-  if (isRefunded) await purchases.cancel(tx, purchase);
+  if (terms === "refund") await purchases.cancel(tx, purchase);
   else tell(platform, tx, "host", booking, "cancelledLate");
   if (party === "host") tell(platform, tx, "guest", booking, "cancelledByHost");
 }
