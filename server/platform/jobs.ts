@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger, run, type Runner } from "graphile-worker";
+import { Logger as WorkerLogger, run } from "graphile-worker";
 import type { Logger } from "pino";
 import type { Database, Transaction } from "./database";
 import { sql, type Statement } from "./sql";
@@ -74,12 +74,19 @@ export function workerLogger(log: Logger): WorkerLogger {
   );
 }
 
-export function startWorker(
+/** Gives a function that stops the worker once the jobs under way have ended. */
+export async function startWorker(
   db: Database,
   handlers: JobHandler[],
   log: Logger,
-): Promise<Runner> {
-  return run({
+): Promise<() => Promise<void>> {
+  // graphile-worker does not await the write that ends a job, so a connection lost at that
+  // moment would end the process. The job stays locked, and a sweep finds its work again.
+  const logRejection = (err: unknown): void =>
+    log.error({ err }, "unhandled rejection");
+  process.on("unhandledRejection", logRejection);
+
+  const worker = await run({
     pgPool: db.pool,
     // Jobs mostly wait on suppliers, and hold no connection meanwhile.
     concurrency: 16,
@@ -90,4 +97,8 @@ export function startWorker(
       handlers.map((handler) => [handler.name, handler.run]),
     ),
   });
+  return async () => {
+    await worker.stop();
+    process.off("unhandledRejection", logRejection);
+  };
 }

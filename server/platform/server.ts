@@ -84,12 +84,12 @@ export function assembleServer(
       .flatMap((feature) => feature.routes ?? [])
       .map((route) => route.endpoint),
     async listen(port) {
-      const worker = await startWorker(
+      const stopWorker = await startWorker(
         db,
         features.flatMap((feature) => feature.jobs ?? []),
         log,
       );
-      stops.push(() => worker.stop(), startSweeps(sweeps, log));
+      stops.push(stopWorker, startSweeps(sweeps, log));
       await once(server.listen({ port, backlog: 4096 }), "listening");
     },
     async close() {
