@@ -9,12 +9,16 @@ const SPELLED_OUT: Record<string, string> = {
   Ł: "L",
 };
 
+/** Keyboards put a space after the `N'` of N'Guessan. */
+const APOSTROPHE_THEN_SPACE = /(\b[A-Z])['’]\s+/g;
+
 /** A name as a passport's machine zone has it, and so as a ticket must. Digits and other scripts remain. */
 export function printedName(typed: string): string {
   return typed
     .toUpperCase()
     .normalize("NFD")
     .replace(/[ÆŒØÞÐĐŁ]/g, (letter) => SPELLED_OUT[letter] ?? letter)
+    .replace(APOSTROPHE_THEN_SPACE, "$1")
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200f'‘’ʼ`´."()]/g, "")
     .replace(/[\s,<\u2010-\u2015-]+/g, " ")
     .trim();

@@ -1,6 +1,7 @@
 import type { Read } from "../api/queries";
 import { queryClient } from "../api/query-client";
 import { esimsQuery } from "../esims/esims.actions";
+import { flightBookingsQuery } from "../flights/flights.actions";
 import { receiptsQuery } from "../purchases/purchases.actions";
 import { stayBookingsQuery } from "../stays/stays.actions";
 
@@ -9,6 +10,7 @@ const OFFLINE_LISTS: Read<unknown>[] = [
   receiptsQuery,
   stayBookingsQuery,
   esimsQuery,
+  flightBookingsQuery,
 ];
 
 /** Saves the offline lists that are out of date, whether or not their screens were ever opened. */

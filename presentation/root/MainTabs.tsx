@@ -16,6 +16,7 @@ interface Tab {
 
 const TABS: Tab[] = [
   { route: "index", icon: "home", label: { fr: "Accueil", en: "Home" } },
+  { route: "trips", icon: "airplane", label: { fr: "Voyages", en: "Trips" } },
   {
     route: "wallet",
     icon: "wallet",

@@ -16,6 +16,12 @@ const PURCHASE_LINKS: MenuLink[] = [
   { route: "/receipts", icon: "receipt", fr: "Reçus", en: "Receipts" },
   { route: "/orders", icon: "cube", fr: "Mes commandes", en: "My orders" },
   { route: "/esims", icon: "cellular", fr: "Mes eSIM", en: "My eSIMs" },
+  {
+    route: "/flights/travellers",
+    icon: "id-card",
+    fr: "Voyageurs enregistrés",
+    en: "Saved travellers",
+  },
 ];
 const HOST_LINK: MenuLink = {
   route: "/host",

@@ -45,7 +45,7 @@ export interface ChipsProps<Value> {
   label: string;
   options: Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange: NoInfer<(value: Value) => void>;
   /** Stretches the chips across the row. */
   fill?: boolean;
 }

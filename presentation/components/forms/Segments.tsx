@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../Icon";
 interface Props<Value> {
   options: { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: NoInfer<(value: Value) => void>;
 }
 
 /** Tabs within a screen. */

@@ -8,7 +8,7 @@ const MAX_RESULTS = 12;
 /** Where our users fly most. They win ties, and show before anything is typed. */
 const FAVOURITES =
   `ABJ CDG ORY BRU LYS MRS GVA LHR MXP DSS CMN ACC FCO FRA MAD LIS AMS LGW IST BKO
-  OUA LFW COO LOS CKY DLA NSI LBV TUN ADD NBO JNB BYK HGO SPY`.split(/\s+/);
+  OUA LFW COO LOS CKY DLA NSI LBV TUN ADD NBO JNB RAK BYK HGO SPY`.split(/\s+/);
 
 interface Entry {
   airport: KnownAirport;
@@ -21,6 +21,14 @@ interface Entry {
 function prominence({ code, isLarge }: KnownAirport): number {
   const place = FAVOURITES.indexOf(code);
   return place < 0 ? FAVOURITES.length + Number(!isLarge) : place;
+}
+
+/** `Aéroport d'Orly` is `orly`, and `St Exupéry` is `saint exupery`. */
+function foldName(name: string): string {
+  return foldText(name)
+    .replace(/\b(aeroport|airport|international)( de?)?\b ?/g, "")
+    .replace(/\bst /g, "saint ")
+    .trim();
 }
 
 const squeeze = (folded: string): string => folded.replaceAll(" ", "");
@@ -38,8 +46,8 @@ function buildIndex(): Entry[] {
       return {
         airport,
         code: code.toLowerCase(),
-        cities: [city.fr, city.en].map((one) => squeeze(foldText(one))),
-        words: ` ${foldText([code, city.fr, city.en, name, keywords, ...countryNames].join(" "))}`,
+        cities: [city.fr, city.en].map((one) => squeeze(foldName(one))),
+        words: ` ${foldName([code, city.fr, city.en, name, keywords, ...countryNames].join(" "))}`,
       };
     });
 }
@@ -48,7 +56,7 @@ let index: Entry[] | undefined;
 
 export function searchAirports(typed: string): Airport[] {
   const entries = (index ??= buildIndex());
-  const folded = foldText(typed);
+  const folded = foldName(typed);
   if (typed && !folded) return [];
   const whole = squeeze(folded);
   const wordStarts = folded.split(" ").map((word) => ` ${word}`);

@@ -9,8 +9,10 @@ import type { PurchaseDescription } from "@/contract/api/purchases.contract";
 import {
   defineTexts,
   inEachLanguage,
+  type Language,
   type Localized,
 } from "@/contract/language";
+import { formatDay } from "@/contract/rules/dates";
 import {
   cityOf,
   journeysOf,
@@ -68,8 +70,8 @@ const texts = defineTexts({
   },
 });
 
-const dayAndClock = (time: string): string =>
-  `${localDay(time).split("-").reverse().join("/")} ${localClock(time)}`;
+const dayAndClock = (time: string, language: Language): string =>
+  `${formatDay(localDay(time), language)}, ${localClock(time)}`;
 
 export function describeFlight(
   itinerary: Itinerary,
@@ -81,12 +83,12 @@ export function describeFlight(
     const t = texts[language];
     return {
       title: `${t.flight} ${routeName(itinerary, language)}`,
-      detail: dayAndClock(journeys[0].departAt),
+      detail: dayAndClock(journeys[0].departAt, language),
       lines: [
         ...(pnr ? [{ label: t.pnr, value: pnr }] : []),
         ...journeys.map(({ direction, from, departAt }) => ({
           label: t[direction],
-          value: `${dayAndClock(departAt)} · ${from}`,
+          value: `${dayAndClock(departAt, language)} · ${from}`,
         })),
         { label: t.cabin, value: CABIN_NAMES[itinerary.cabin][language] },
         ...passengers.map((passenger) => ({
@@ -109,11 +111,14 @@ export function describeNews(
     if (live.status === "cancelled")
       return { title, body: t.cancelled(airline) };
     if (live.status === "departed" || live.status === "landed")
-      return { title, body: t.arrives(city(to), dayAndClock(live.arriveAt)) };
+      return {
+        title,
+        body: t.arrives(city(to), dayAndClock(live.arriveAt, language)),
+      };
     const gate = live.gate ? t.gate(live.gate) : "";
     return {
       title,
-      body: t.leaves(city(from), dayAndClock(live.departAt)) + gate,
+      body: t.leaves(city(from), dayAndClock(live.departAt, language)) + gate,
     };
   });
 }

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { PassengersScreen } from "@/presentation/flights/screens/PassengersScreen";
+
+export default function PassengersRoute(): ReactNode {
+  const { offerId, total } = useLocalSearchParams<{
+    offerId: string;
+    total?: string;
+  }>();
+  return (
+    <PassengersScreen
+      offerId={offerId}
+      listedTotal={Number(total) || undefined}
+    />
+  );
+}

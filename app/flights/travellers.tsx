@@ -1,0 +1,1 @@
+export { TravellersScreen as default } from "@/presentation/flights/screens/TravellersScreen";

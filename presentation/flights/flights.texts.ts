@@ -1,0 +1,98 @@
+import { defineTexts } from "@/contract/language";
+
+/** What offers, tickets and PDFs all say of a flight. */
+export const flightTexts = defineTexts({
+  fr: {
+    outbound: "Aller",
+    return: "Retour",
+    direct: "Direct",
+    stops: (count: number) => (count > 1 ? `${count} escales` : "1 escale"),
+    connection: (city: string, wait: string) => `Escale de ${wait} · ${city}`,
+    missedConnection:
+      "La correspondance n’est plus possible. Adressez-vous à la compagnie.",
+    checkedBags: (count: number, kg: number) =>
+      count > 0 ? `${count} × ${kg} kg en soute` : "Sans bagage en soute",
+    cabinBag: (kg: number) => `${kg} kg en cabine`,
+    types: { adult: "Adulte", child: "Enfant", infant: "Bébé" },
+    passengerCount: (count: number) =>
+      count > 1 ? `${count} passagers` : "1 passager",
+    localTimes: "Les heures sont celles de chaque aéroport.",
+    statuses: {
+      scheduled: "À l’heure",
+      rescheduled: "Horaire modifié",
+      delayed: "Retardé",
+      boarding: "Embarquement",
+      departed: "En vol",
+      landed: "Arrivé",
+      cancelled: "Annulé",
+    },
+    gate: (gate: string) => `Porte ${gate}`,
+    plannedAt: (clock: string) => `Prévu à ${clock}`,
+    myFlight: "Mon vol",
+    eTicket: "Billet électronique",
+    reference: "Référence de réservation",
+    ticketNumber: "N° de billet",
+    passengers: "Passagers",
+    passenger: (place: number) => `Passager ${place}`,
+    flight: "Vol",
+    departure: "Départ",
+    arrival: "Arrivée",
+    cabin: "Cabine",
+    bags: "Bagages par siège",
+    total: "Total",
+    statusAt: (time: string) => `Statut des vols au ${time}.`,
+    issuing:
+      "Paiement reçu. Vos billets sont en cours d’émission : nous vous préviendrons.",
+    notValid: "Cette réservation est annulée : elle ne permet pas de voyager.",
+    share: "Partager le billet (PDF)",
+    payment: "Paiement et reçu",
+    atTheAirport:
+      "Présentez ce billet et le passeport de chaque passager à l’enregistrement. Il ne remplace pas la carte d’embarquement.",
+  },
+  en: {
+    outbound: "Outbound",
+    return: "Return",
+    direct: "Direct",
+    stops: (count) => (count > 1 ? `${count} stops` : "1 stop"),
+    connection: (city, wait) => `${wait} connection · ${city}`,
+    missedConnection: "The connection can no longer be made. Ask the airline.",
+    checkedBags: (count, kg) =>
+      count > 0 ? `${count} × ${kg} kg checked` : "No checked bag",
+    cabinBag: (kg) => `${kg} kg in the cabin`,
+    types: { adult: "Adult", child: "Child", infant: "Infant" },
+    passengerCount: (count) =>
+      count > 1 ? `${count} passengers` : "1 passenger",
+    localTimes: "Times are local to each airport.",
+    statuses: {
+      scheduled: "On time",
+      rescheduled: "Time changed",
+      delayed: "Delayed",
+      boarding: "Boarding",
+      departed: "In the air",
+      landed: "Landed",
+      cancelled: "Cancelled",
+    },
+    gate: (gate) => `Gate ${gate}`,
+    plannedAt: (clock) => `Planned for ${clock}`,
+    myFlight: "My flight",
+    eTicket: "E-ticket",
+    reference: "Booking reference",
+    ticketNumber: "E-ticket number",
+    passengers: "Passengers",
+    passenger: (place) => `Passenger ${place}`,
+    flight: "Flight",
+    departure: "Departure",
+    arrival: "Arrival",
+    cabin: "Cabin",
+    bags: "Bags for each seat",
+    total: "Total",
+    statusAt: (time) => `Flight status as of ${time}.`,
+    issuing:
+      "Payment received. Your tickets are being issued: we'll notify you.",
+    notValid: "This booking is cancelled: it is not valid for travel.",
+    share: "Share the ticket (PDF)",
+    payment: "Payment and receipt",
+    atTheAirport:
+      "Show this ticket and each passenger's passport at check-in. It is not a boarding pass.",
+  },
+});
