@@ -5,6 +5,7 @@ import type {
   WhatsAppGateway,
 } from "@/server/features/whatsapp/whatsapp-gateway.interface";
 import { isSameSecret } from "@/server/platform/keys";
+import { callOutside, expectBody } from "../outside-http";
 import { readBatch } from "./cloud-webhook";
 import { isTemporary } from "./error-codes";
 
@@ -21,10 +22,10 @@ export interface CloudApiSettings {
   verifyToken: string;
 }
 
-const replySchema = z.union([
-  z.object({ messages: z.array(z.object({ id: z.string() })).nonempty() }),
-  z.object({ error: z.object({ code: z.number() }) }),
-]);
+const acceptedSchema = z.object({
+  messages: z.array(z.object({ id: z.string() })).nonempty(),
+});
+const errorSchema = z.object({ error: z.object({ code: z.number() }) });
 
 /** Meta refuses the whole message when one label is too long. */
 function clip(text: string, limit: number): string {
@@ -75,7 +76,7 @@ export function createCloudApi(settings: CloudApiSettings): WhatsAppGateway {
     },
 
     async send({ senderId, waId }, message, signal) {
-      const response = await fetch(`${apiUrl}/${phoneNumberId}/messages`, {
+      const reply = await callOutside(`${apiUrl}/${phoneNumberId}/messages`, {
         method: "POST",
         signal,
         headers: {
@@ -90,22 +91,18 @@ export function createCloudApi(settings: CloudApiSettings): WhatsAppGateway {
           ...toPayload(message),
         }),
       });
-      const { status } = response;
-      const reply = replySchema.safeParse(
-        await response.json().catch(() => null),
-      ).data;
-      if (reply && "messages" in reply)
-        return { status: "accepted", messageId: reply.messages[0].id };
-
-      const reason = `HTTP ${status}, code ${reply?.error.code ?? "unknown"}`;
-      if (
-        !reply ||
-        status === 429 ||
-        status >= 500 ||
-        isTemporary(reply.error.code)
-      )
-        throw new Error(`WhatsApp answered ${reason}`);
-      return { status: "refused", reason };
+      const code = errorSchema.safeParse(reply.body).data?.error.code;
+      const reason = code === undefined ? undefined : `code ${code}`;
+      const isOutage = reply.status === 429 || reply.status >= 500;
+      if (reason && !isOutage && !isTemporary(code))
+        return { status: "refused", reason };
+      const { messages } = expectBody(
+        "WhatsApp",
+        reply,
+        acceptedSchema,
+        reason,
+      );
+      return { status: "accepted", messageId: messages[0].id };
     },
   };
 }

@@ -5,6 +5,7 @@ import type {
   DeliveryFailure,
   ReceivedMessage,
 } from "@/server/features/whatsapp/whatsapp-gateway.interface";
+import { readJson } from "../outside-http";
 import { isTemporary } from "./error-codes";
 
 /** Nobody expects an answer to these. */
@@ -49,9 +50,11 @@ const changeSchema = z.object({
   }),
 });
 
-const envelopeSchema = z.object({
-  entry: listOf(z.object({ changes: listOf(changeSchema) })),
-});
+const envelopeSchema = z
+  .object({
+    entry: listOf(z.object({ changes: listOf(changeSchema) })),
+  })
+  .catch({ entry: [] });
 
 type CloudMessage = z.infer<typeof messageSchema>;
 
@@ -80,7 +83,7 @@ export function readBatch(
   phoneNumberId: string,
 ): { messages: ReceivedMessage[]; failures: DeliveryFailure[] } {
   const values = envelopeSchema
-    .parse(JSON.parse(body.toString()))
+    .parse(readJson(body))
     .entry.flatMap(({ changes }) => changes.map(({ value }) => value))
     .filter(({ metadata }) => metadata.phone_number_id === phoneNumberId);
   return {
