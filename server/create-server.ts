@@ -8,6 +8,8 @@ import { chatFeature } from "./features/chat/chat.routes";
 import { esimsFeature } from "./features/esims/esims.routes";
 import { deletionFeature } from "./features/deletion/deletion.routes";
 import { deskFeature } from "./features/desk/desk.routes";
+import { familyFeature } from "./features/family/family.routes";
+import { relativeResponder } from "./features/family/relatives.responder";
 import { flightsFeature } from "./features/flights/flights.routes";
 import { travellersFeature } from "./features/flights/travellers.routes";
 import { mediaFeature } from "./features/media/media.routes";
@@ -73,8 +75,9 @@ export async function createServer(services: Services): Promise<Server> {
       purchases,
       topUps,
       providerMethods,
-      responders: [],
+      responders: [relativeResponder(platform)],
     }),
+    familyFeature(platform, purchases, topUps, services.whatsApp?.number),
     esimsFeature(platform, purchases, services.esimSupplier),
     chatFeature(platform),
     moderationFeature(

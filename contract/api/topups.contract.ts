@@ -151,6 +151,21 @@ export const topUpSchema = z.object({
 });
 export type TopUp = z.infer<typeof topUpSchema>;
 
+type TopUpGist = Pick<TopUp, "kind" | "target" | "amount">;
+
+export function isSameTopUp(first: TopUpGist, second: TopUpGist): boolean {
+  return (
+    first.kind === second.kind &&
+    first.target === second.target &&
+    first.amount === second.amount
+  );
+}
+
+/** In groups of four, as on the meter. */
+export function formatMeterToken(token: string): string {
+  return token.replace(/\d{4}(?=\d)/g, "$& ");
+}
+
 export const topUpEndpoints = defineEndpoints({
   catalogue: {
     method: "GET",

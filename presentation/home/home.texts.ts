@@ -4,6 +4,10 @@ export const homeTexts = defineTexts({
   fr: {
     hello: "Bonjour",
     recent: "Opérations récentes",
+    relatives: "Vos proches",
+    repeat: "Refaire",
+    topUp: "Recharger",
+    noTopUp: "Aucune recharge",
     unavailable: "Indisponible",
     topups: {
       title: "Recharges & factures",
@@ -17,6 +21,10 @@ export const homeTexts = defineTexts({
   en: {
     hello: "Hello",
     recent: "Recent operations",
+    relatives: "Your relatives",
+    repeat: "Repeat",
+    topUp: "Top up",
+    noTopUp: "No top-up yet",
     unavailable: "Unavailable",
     topups: {
       title: "Top-ups & Bills",

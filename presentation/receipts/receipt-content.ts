@@ -1,5 +1,6 @@
 import { PAYMENT_METHOD_NAMES } from "@/contract/api/payments.contract";
 import type { Purchase } from "@/contract/api/purchases.contract";
+import { formatMeterToken } from "@/contract/api/topups.contract";
 import type { Language } from "@/contract/language";
 import { html } from "@/contract/rules/html";
 import { formatXof } from "@/contract/rules/money";
@@ -30,7 +31,7 @@ export function receiptTokens(
   return codes.map((value, index) => ({
     label: codes.length > 1 ? t.tokenStep(index + 1, codes.length) : t.token,
     value,
-    shownAs: value.replace(/\d{4}(?=\d)/g, "$& "),
+    shownAs: formatMeterToken(value),
   }));
 }
 

@@ -13,6 +13,7 @@ import { IdentityCard } from "../components/IdentityCard";
 import { SignOutButton } from "../components/SignOutButton";
 
 const PURCHASE_LINKS: MenuLink[] = [
+  { route: "/family", icon: "people", fr: "Mes proches", en: "My relatives" },
   { route: "/receipts", icon: "receipt", fr: "Reçus", en: "Receipts" },
   { route: "/orders", icon: "cube", fr: "Mes commandes", en: "My orders" },
   { route: "/esims", icon: "cellular", fr: "Mes eSIM", en: "My eSIMs" },

@@ -11,6 +11,7 @@ import { useReserve } from "@/presentation/checkout/hooks/useReserve";
 import { Button } from "@/presentation/components/Button";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
+import { ReceiptOffers } from "@/presentation/family/components/ReceiptOffers";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { receiptTexts } from "../receipts.texts";
 
@@ -39,6 +40,9 @@ export function ReceiptActions({
           label={t.open[purpose]}
           onPress={() => router.push(product)}
         />
+      )}
+      {purpose === "topup" && state === "delivered" && (
+        <ReceiptOffers topUpId={id} />
       )}
       {purpose === "topup" && (deliveredAt ?? endedAt) && (
         <WriteButton

@@ -1,11 +1,13 @@
 import { useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import type { Relative } from "@/contract/api/family.contract";
 import {
   topUpRequestSchema,
   type TopUpKind,
   type TopUpRequest,
 } from "@/contract/api/topups.contract";
+import { recipientOf } from "@/core/family/relatives";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 
 type TopUpValues = z.input<typeof topUpRequestSchema>;
@@ -24,11 +26,17 @@ const blank = (kind: TopUpKind): TopUpValues => ({
 });
 
 /** One form for the four tabs. Each tab keeps what was typed, and the two phone tabs share a number. */
-export function useTopUpForm(): {
+export function useTopUpForm(
+  firstKind: TopUpKind,
+  relative: Relative | undefined,
+): {
   form: TopUpForm;
   switchKind(kind: TopUpKind): void;
 } {
-  const form = useSchemaForm(topUpRequestSchema, blank("airtime"));
+  const form = useSchemaForm(topUpRequestSchema, {
+    ...blank(firstKind),
+    ...(relative && recipientOf(relative, firstKind)),
+  });
   const drafts = useRef<Partial<Record<TopUpKind, TopUpValues>>>({});
 
   function switchKind(kind: TopUpKind): void {

@@ -8,6 +8,7 @@ import {
   type TopUpKind,
 } from "@/contract/api/topups.contract";
 import { formatNumber, formatXof } from "@/contract/rules/money";
+import { familyQuery } from "@/core/family/family.actions";
 import {
   reserveTopUp,
   topUpCatalogueQuery,
@@ -17,7 +18,6 @@ import { commonTexts } from "@/presentation/components/common.texts";
 import { Loaded } from "@/presentation/components/feedback/Loaded";
 import { AmountField } from "@/presentation/components/forms/AmountField";
 import { Segments } from "@/presentation/components/forms/Segments";
-import type { IconName } from "@/presentation/components/Icon";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useRead } from "@/presentation/hooks/useRead";
@@ -25,27 +25,32 @@ import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
 import { BillRecipient } from "../components/BillRecipient";
 import { BundleField } from "../components/BundleField";
 import { PhoneRecipient } from "../components/PhoneRecipient";
+import { RelativeChips } from "../components/RelativeChips";
 import { isForPhone, useTopUpForm } from "../hooks/useTopUpForm";
+import { TOP_UP_ICONS } from "../topup-icons";
 import { topUpTexts } from "../topups.texts";
-
-const ICONS: Record<TopUpKind, IconName> = {
-  airtime: "call",
-  data: "wifi",
-  electricity: "flash",
-  bill: "document-text",
-};
 
 const SUGGESTED_AMOUNTS: Partial<Record<TopUpKind, number[]>> = {
   airtime: [500, 1000, 2000, 5000],
   electricity: [2000, 5000, 10_000, 20_000],
 };
 
-export function TopUpScreen(): ReactNode {
+interface Props {
+  /** The tab to open on. */
+  tab?: string;
+  relativeId?: string;
+}
+
+export function TopUpScreen({ tab, relativeId }: Props): ReactNode {
   const t = useTexts(topUpTexts);
   const common = useTexts(commonTexts);
   const language = useLanguage();
   const catalogue = useRead(topUpCatalogueQuery);
-  const { form, switchKind } = useTopUpForm();
+  const relatives = useRead(familyQuery).data?.relatives ?? [];
+  const { form, switchKind } = useTopUpForm(
+    TOP_UP_KINDS.find((one) => one === tab) ?? "airtime",
+    relatives.find(({ id }) => id === relativeId),
+  );
   const kind = useWatch({ control: form.control, name: "kind" });
   const reserve = useReserve("topup", reserveTopUp, form);
 
@@ -56,6 +61,7 @@ export function TopUpScreen(): ReactNode {
       .map(({ id, name }) => ({ value: id, label: name }));
     return (
       <View key={kind} className="gap-4">
+        <RelativeChips form={form} kind={kind} relatives={relatives} />
         {isForPhone(kind) ? (
           <PhoneRecipient form={form} operators={options} />
         ) : (
@@ -96,7 +102,7 @@ export function TopUpScreen(): ReactNode {
         options={TOP_UP_KINDS.map((value) => ({
           value,
           label: t.kinds[value],
-          icon: ICONS[value],
+          icon: TOP_UP_ICONS[value],
         }))}
         value={kind}
         onChange={switchKind}

@@ -5,13 +5,13 @@ import {
   type ChatInvitation,
   type WhatsAppStatus,
 } from "@/contract/api/whatsapp.contract";
+import { formatInstant } from "@/contract/rules/dates";
 import { formatPhone } from "@/contract/rules/phone";
 import {
   requestLinkCode,
   unlinkWhatsApp,
   whatsAppStatusQuery,
 } from "@/core/whatsapp/whatsapp.actions";
-import { formatInstant } from "@/helpers/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Button } from "@/presentation/components/Button";
 import { IconDisc } from "@/presentation/components/Icon";

@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+import {
+  MAX_MONTHLY_TOP_UPS,
+  type MonthlyFields,
+} from "@/contract/api/family.contract";
+import { isSameTopUp } from "@/contract/api/topups.contract";
+import { nextMonthlyDay } from "@/contract/rules/monthly";
+import { dayInAbidjan } from "@/contract/rules/nights";
+import type { Transaction } from "@/server/platform/database";
+import { ownedBy, Refusal } from "@/server/platform/refusal";
+import { findTopUp } from "../topups/topups.queries";
+import { listMonthly, saveMonthly } from "./monthly.queries";
+import { lockFamily } from "./relatives.queries";
+
+/** It always starts next month, so stopping and starting again never pays a month twice. */
+export async function startMonthly(
+  tx: Transaction,
+  userId: string,
+  fields: MonthlyFields,
+): Promise<{ id: string }> {
+  const topUp = ownedBy(userId, await findTopUp(tx, fields.topUpId));
+  if (topUp.status !== "success") {
+    throw new Refusal(409, "not_repeatable", {
+      fr: "Seule une opération réussie peut être répétée chaque mois.",
+      en: "Only a successful operation can be repeated every month.",
+    });
+  }
+  lockFamily(tx, userId);
+  const running = await listMonthly(tx, userId);
+  const twin = running.find((monthly) => isSameTopUp(monthly, topUp));
+  if (!twin && running.length >= MAX_MONTHLY_TOP_UPS) {
+    throw new Refusal(409, "too_many_monthly_topups", {
+      fr: `Vous pouvez répéter ${MAX_MONTHLY_TOP_UPS} opérations au plus.`,
+      en: `You can repeat ${MAX_MONTHLY_TOP_UPS} operations at most.`,
+    });
+  }
+  const id = twin?.id ?? randomUUID();
+  const today = dayInAbidjan(tx.now);
+  const nextOn = nextMonthlyDay(fields.dayOfMonth, today, today);
+  saveMonthly(tx, { ...fields, id, userId, nextOn });
+  return { id };
+}
