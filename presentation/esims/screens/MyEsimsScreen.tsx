@@ -57,7 +57,7 @@ function OwnedEsims({ esims }: { esims: EsimOrder[] }): ReactNode {
   return (
     <>
       {current.length > 1 && (
-        <Chips
+        <Chips<string>
           label={t.mine}
           options={toOptions(current, language)}
           value={shown?.id}
