@@ -1,7 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { showToast } from "@/core/notifications/toast.store";
+import { useCopy } from "../hooks/useCopy";
 import { useTexts } from "../hooks/useTexts";
 import { AppText } from "./AppText";
 import { commonTexts } from "./common.texts";
@@ -16,13 +15,7 @@ interface Props {
 
 export function CopyRow({ label, value, shownAs }: Props): ReactNode {
   const t = useTexts(commonTexts);
-
-  async function copy(): Promise<void> {
-    const isCopied = await setStringAsync(value).catch(() => false);
-    showToast(
-      isCopied ? { title: t.copied } : { title: t.unexpected, kind: "failure" },
-    );
-  }
+  const copy = useCopy();
 
   return (
     <View className="flex-row items-center rounded-xl bg-page py-2 pl-3 pr-1">
@@ -36,7 +29,7 @@ export function CopyRow({ label, value, shownAs }: Props): ReactNode {
         icon="copy-outline"
         color="accent"
         label={t.copy(label)}
-        onPress={copy}
+        onPress={() => copy(value)}
       />
     </View>
   );

@@ -19,7 +19,7 @@ export const esimTexts = defineTexts({
     },
     compatibility:
       "Composez *#06# : si un numéro EID s’affiche, le téléphone accepte l’eSIM. Il doit aussi être débloqué.",
-    confirmCompatible: "Il est compatible, continuer",
+    confirmCompatible: "Téléphone compatible, continuer",
     mine: "Mes eSIM",
     past: "Expirées",
     none: "Aucune eSIM en cours",
@@ -84,7 +84,7 @@ export const esimTexts = defineTexts({
     },
     compatibility:
       "Dial *#06#: if an EID number shows, the phone takes an eSIM. It must also be unlocked.",
-    confirmCompatible: "It is compatible, continue",
+    confirmCompatible: "Phone is compatible, continue",
     mine: "My eSIMs",
     past: "Expired",
     none: "No current eSIM",

@@ -3,6 +3,7 @@ import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import type { ComponentType, ReactNode } from "react";
 import { Platform, Pressable, View } from "react-native";
 import type { Localized } from "@/contract/language";
+import { UnreadBadge } from "../chat/components/UnreadBadge";
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
 import { useLanguage } from "../hooks/useTexts";
@@ -17,6 +18,12 @@ interface Tab {
 const TABS: Tab[] = [
   { route: "index", icon: "home", label: { fr: "Accueil", en: "Home" } },
   { route: "trips", icon: "airplane", label: { fr: "Voyages", en: "Trips" } },
+  {
+    route: "messages",
+    icon: "chatbubbles",
+    label: { fr: "Messages", en: "Messages" },
+    Badge: UnreadBadge,
+  },
   {
     route: "wallet",
     icon: "wallet",

@@ -5,6 +5,7 @@ import { connectionEvents } from "@/contract/socket";
 import { keepConnected, onLiveEvent } from "@/core/api/live-connection";
 import { refreshQueries } from "@/core/api/query-client";
 import { accountQuery, updateAccount } from "@/core/auth/auth.actions";
+import { watchChat } from "@/core/chat/live-chat";
 import {
   openWhenReady,
   usePendingRouteStore,
@@ -28,6 +29,7 @@ function useLiveData(): void {
         void Promise.all([refreshQueries(), syncOfflineLists()]);
     });
   }, []);
+  useEffect(() => watchChat(), []);
   useEffect(() => keepConnected(openSocket), [openSocket]);
 }
 

@@ -45,7 +45,7 @@ test("acceptance check 8: an eSIM bought in five taps shows offline", async ({
   await phone.tap("5 Go");
   await phone.sees("*#06#");
   await phone.picture("esim-plans");
-  await phone.tap("Il est compatible");
+  await phone.tap("Téléphone compatible");
   await phone.pay();
   expect(phone.taps).toBe(5);
   await phone.sees("Paiement réussi");
@@ -98,7 +98,7 @@ test("a trip's link chooses a plan that lasts, and pays in two taps", async ({
   await phone.open("/esims/store/CI?days=12", await server.signUp());
   await expect(phone.control(/^3\sGo · 15 jours/)).toBeChecked();
   await phone.picture("esim-plans-small");
-  await phone.tap("Il est compatible");
+  await phone.tap("Téléphone compatible");
   await phone.pay();
   expect(phone.taps).toBe(2);
   await phone.tap(/^(Voir|Installer).*eSIM/);

@@ -4,6 +4,7 @@ import type { EsimOrder } from "@/contract/api/esims.contract";
 import { receiptRoute } from "@/contract/rules/routes";
 import { AppText } from "@/presentation/components/AppText";
 import { Menu, MenuRow } from "@/presentation/components/MenuRow";
+import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { esimTexts } from "../esims.texts";
 import { useEsimStatus } from "../hooks/useEsimStatus";
@@ -31,6 +32,7 @@ export function EsimDetails({ esim }: { esim: EsimOrder }): ReactNode {
           onPress={() => router.push(receiptRoute(esim.id))}
         />
       </Menu>
+      <NeedHelpButton purchaseId={esim.id} />
       {esim.iccid ? (
         <AppText
           variant="caption"

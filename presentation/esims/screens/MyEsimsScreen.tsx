@@ -65,7 +65,7 @@ function OwnedEsims({ esims }: { esims: EsimOrder[] }): ReactNode {
         />
       )}
       {shown ? (
-        <ShownEsim saved={shown} />
+        <ShownEsim key={shown.id} saved={shown} />
       ) : (
         <EmptyState
           icon="cellular"

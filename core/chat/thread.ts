@@ -1,0 +1,49 @@
+import { create } from "zustand";
+import { chatEndpoints, type Message } from "@/contract/api/chat.contract";
+import type { Page } from "@/contract/page";
+import { callApi } from "../api/call-api";
+
+const PAGE_SIZE = 30;
+
+export const THREADS_KEY = [chatEndpoints.messages.path];
+
+/**
+ * What the socket has brought since sign-in, in order. It is kept apart from the fetched pages,
+ * where a fetch that was already under way would overwrite it.
+ */
+export const useArrivalsStore = create<{ arrivals: Message[] }>(() => ({
+  arrivals: [],
+}));
+
+export interface ThreadPage extends Page<Message> {
+  /** The arrivals before this index are in the history, or have been hidden since. */
+  arrivalsCovered: number;
+}
+
+export async function fetchThreadPage(
+  id: string,
+  cursor: string | undefined,
+): Promise<ThreadPage> {
+  const arrivalsCovered = useArrivalsStore.getState().arrivals.length;
+  const page = await callApi(chatEndpoints.messages, {
+    id,
+    cursor,
+    limit: PAGE_SIZE,
+  });
+  return { ...page, arrivalsCovered };
+}
+
+/** Each message once, newest first. */
+export function mergeThread(
+  conversationId: string,
+  pages: ThreadPage[],
+  arrivals: Message[],
+): Message[] {
+  const messages = [
+    ...pages.flatMap((page) => page.items),
+    ...arrivals.slice(pages[0]?.arrivalsCovered),
+  ].filter((message) => message.conversationId === conversationId);
+  return [
+    ...new Map(messages.map((message) => [message.id, message])).values(),
+  ].sort((a, b) => b.seq - a.seq);
+}
