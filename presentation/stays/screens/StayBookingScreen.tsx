@@ -6,6 +6,7 @@ import {
   stayBookingQuery,
   stayBookingsQuery,
 } from "@/core/stays/stays.actions";
+import { MessageButton } from "@/presentation/chat/components/MessageButton";
 import { AppText } from "@/presentation/components/AppText";
 import { Avatar } from "@/presentation/components/Avatar";
 import { Button } from "@/presentation/components/Button";
@@ -63,11 +64,14 @@ export function StayBookingScreen({ id }: { id: string }): ReactNode {
             </Section>
           )}
           {booking.hostName ? (
-            <RowCard
-              leading={<Avatar name={booking.hostName} />}
-              title={booking.hostName}
-              detail={listing.yourHost}
-            />
+            <>
+              <RowCard
+                leading={<Avatar name={booking.hostName} />}
+                title={booking.hostName}
+                detail={listing.yourHost}
+              />
+              <MessageButton to="host" about={{ bookingId: id }} />
+            </>
           ) : null}
           <Section title={listing.rules}>
             <HouseRules rules={booking.rules} />

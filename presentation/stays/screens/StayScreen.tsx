@@ -5,9 +5,11 @@ import { formatXof } from "@/contract/rules/money";
 import { countNights } from "@/contract/rules/nights";
 import { quoteStay } from "@/contract/rules/stay-price";
 import { stayWords } from "@/contract/rules/stay-words";
+import { useSessionStore } from "@/core/auth/session.store";
 import { availabilityOf, findObstacle } from "@/core/stays/availability";
 import { readTripPlan, type TripParams } from "@/core/stays/search-criteria";
 import { stayQuery } from "@/core/stays/stays.actions";
+import { MessageButton } from "@/presentation/chat/components/MessageButton";
 import { AppText } from "@/presentation/components/AppText";
 import { Avatar } from "@/presentation/components/Avatar";
 import { Button } from "@/presentation/components/Button";
@@ -20,6 +22,7 @@ import { RowCard } from "@/presentation/components/RowCard";
 import { useRead } from "@/presentation/hooks/useRead";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
 import { PlaceMap } from "@/presentation/maps/PlaceMap";
+import { ReportButton } from "@/presentation/moderation/components/ReportButton";
 import { AmenityList } from "../components/AmenityList";
 import { BookingBar } from "../components/BookingBar";
 import { CancellationTerms } from "../components/CancellationTerms";
@@ -44,6 +47,9 @@ function StayOffer({
   const words = useTexts(stayWords);
   const language = useLanguage();
   const today = useToday();
+  const isOwn = useSessionStore(
+    ({ session }) => session?.userId === stay.hostId,
+  );
   const [wanted, setPlan] = useState(() => readTripPlan(params, today));
   const [isChoosingDates, setIsChoosingDates] = useState(false);
 
@@ -103,6 +109,7 @@ function StayOffer({
         title={stay.hostName}
         detail={t.yourHost}
       />
+      {!isOwn && <MessageButton to="host" about={{ propertyId: stay.id }} />}
       <AmenityList amenities={stay.amenities} />
       <Section title={t.location}>
         <PlaceMap name={stay.title} pin={stay} />
@@ -117,6 +124,7 @@ function StayOffer({
           <CancellationTerms checkIn={plan.checkIn} />
         </Section>
       )}
+      {!isOwn && <ReportButton targetType="property" targetId={stay.id} />}
       {isChoosingDates && (
         <DatesSheet
           dates={plan}
