@@ -1,0 +1,1 @@
+export { DropsScreen as default } from "@/presentation/shop-admin/screens/DropsScreen";

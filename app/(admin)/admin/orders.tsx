@@ -1,0 +1,1 @@
+export { ShippingScreen as default } from "@/presentation/shop-admin/screens/ShippingScreen";

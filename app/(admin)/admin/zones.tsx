@@ -1,0 +1,1 @@
+export { ZonesScreen as default } from "@/presentation/shop-admin/screens/ZonesScreen";

@@ -1,0 +1,1 @@
+export { CartCheckoutScreen as default } from "@/presentation/shop/screens/CartCheckoutScreen";
