@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineEndpoints } from "../endpoint";
 import { byId, dayField, idField, lineField } from "../fields";
 import { httpsLinkField } from "../property-fields";
+import { foldText } from "../rules/text";
 import { nightlyPriceField } from "./properties.contract";
 
 export const MAX_CALENDAR_MB = 2;
@@ -69,6 +70,9 @@ const calendarSyncSchema = z.object({
   sources: z.array(calendarSourceSchema),
 });
 export type CalendarSync = z.infer<typeof calendarSyncSchema>;
+
+/** Two imports whose names have the same key are one source. */
+export const sourceKey = (name: string): string => foldText(name) || name;
 
 export const calendarLinkForm = z.object({
   name: lineField(40),

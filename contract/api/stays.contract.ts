@@ -108,6 +108,7 @@ export const stayBookingSchema = z.object({
   fee: z.number().int(),
   status: z.enum(BOOKING_STATUSES),
   paymentId: z.string().nullable(),
+  receiptNo: z.string().nullable(),
   title: z.string(),
   city: z.string(),
   commune: z.string(),

@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { addMinutes } from "date-fns/addMinutes";
 import {
   CALENDAR_REFRESH_MINUTES,
+  sourceKey,
   type CalendarSource,
 } from "@/contract/api/calendars.contract";
 import { dayInAbidjan, type StayDates } from "@/contract/rules/nights";
-import { placeKey } from "@/contract/rules/towns";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql } from "@/server/platform/sql";
 import type { CalendarReading } from "./ical";
@@ -59,7 +59,7 @@ export function replaceSource(
 ): void {
   tx.queue(sql`
     insert into calendar_sources (id, property_id, name, name_key, url, nights, synced_at, refresh_at)
-    values (${randomUUID()}, ${propertyId}, ${name}, ${placeKey(name) || name}, ${url}, ${asMultirange(spans)},
+    values (${randomUUID()}, ${propertyId}, ${name}, ${sourceKey(name)}, ${url}, ${asMultirange(spans)},
       ${tx.now}, ${url && nextRefresh(tx)})
     on conflict (property_id, name_key) do update set url = excluded.url, nights = excluded.nights,
       synced_at = excluded.synced_at, refresh_at = excluded.refresh_at, failure = null`);

@@ -76,17 +76,16 @@ export function listOwnProperties(
   );
 }
 
-export async function listSubmitted(
+export function listSubmitted(
   connection: Connection,
-  { status, cursor, limit }: PageQuery & { status: PropertyStatus },
+  { status, ...page }: PageQuery & { status: PropertyStatus },
 ): Promise<Page<PropertyRow>> {
-  const rows = await connection.rows<PropertyRow>(sql`
-    select ${privateColumns} from properties
-    where status = ${status} and submission > ${cursor ?? 0} order by submission limit ${limit + 1}`);
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: rows[limit] ? String(rows[limit - 1]?.submission) : null,
-  };
+  return selectPage(
+    connection,
+    page,
+    sql`select submission as seq, ${privateColumns} from properties where status = ${status}`,
+    "oldest",
+  );
 }
 
 /** Does nothing if the id is taken. A customer becomes a host; staff stay staff. */

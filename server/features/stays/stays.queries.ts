@@ -56,7 +56,7 @@ function selectBookings(now: Date): Statement {
   const isOver = sql`ends_at <= ${now}`;
   return sql`
     select booking.id, booking.seq, property_id, guest_id, booking.host_id, check_in, check_out, guests, total, fee,
-      booking.rules, cancelled_by, payment_id, title, city, commune, media -> 0 ->> 'url' as cover_url,
+      booking.rules, cancelled_by, payment_id, receipt_no, title, city, commune, media -> 0 ->> 'url' as cover_url,
       (select name from users where id = guest_id) as guest_name,
       (select name from users where id = booking.host_id) as host_name,
       case when booking.status = 'confirmed' and ${isOver} then 'completed' else booking.status end as status,

@@ -1,0 +1,1 @@
+export { VerificationQueueScreen as default } from "@/presentation/verification/screens/VerificationQueueScreen";

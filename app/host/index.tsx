@@ -1,0 +1,1 @@
+export { HostDashboardScreen as default } from "@/presentation/hosting/screens/HostDashboardScreen";

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import { HostDashboardScreen } from "@/presentation/hosting/screens/HostDashboardScreen";
+
+export default function PayoutsRoute(): ReactNode {
+  return <HostDashboardScreen firstTab="payouts" />;
+}

@@ -1,0 +1,1 @@
+export { ListingFormScreen as default } from "@/presentation/hosting/screens/ListingFormScreen";

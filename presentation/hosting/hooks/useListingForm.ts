@@ -1,0 +1,41 @@
+import { useEffect, useState } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import {
+  listingForm,
+  type Listing,
+  type OwnProperty,
+} from "@/contract/api/properties.contract";
+import {
+  keepTyped,
+  openListing,
+  sendDraft,
+  type ListingValues,
+  type OpenListing,
+} from "@/core/hosting/listing-drafts";
+import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
+
+export type ListingFormState = UseFormReturn<ListingValues, unknown, Listing>;
+
+/** Each change is kept on the phone, and leaving the form sends it to the server as a draft. */
+export function useListingForm(property: OwnProperty | undefined): {
+  form: ListingFormState;
+  listing: OpenListing;
+} {
+  const [listing] = useState(() => openListing(property));
+  const form = useSchemaForm(listingForm, listing.values);
+  const { subscribe } = form;
+
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: ({ name, values }) => name && keepTyped(listing, values),
+    });
+    return () => {
+      unsubscribe();
+      // If this fails, the phone's copy is there when the form next opens.
+      sendDraft(listing.slot).catch(() => null);
+    };
+  }, [subscribe, listing]);
+
+  return { form, listing };
+}

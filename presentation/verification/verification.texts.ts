@@ -1,0 +1,51 @@
+import { defineTexts } from "@/contract/language";
+
+export const verificationTexts = defineTexts({
+  fr: {
+    title: "Vérification",
+    queues: {
+      pending: "À visiter",
+      verified: "Vérifiés",
+      rejected: "Refusés",
+      suspended: "Suspendus",
+    },
+    empty: "Aucun logement ici",
+    emptyDetail:
+      "Les annonces envoyées par les hôtes arrivent dans « À visiter ».",
+    contact: "Contact de l’hôte",
+    arrivalNotes: "Consignes d’arrivée",
+    verify: "Valider",
+    verifyTitle: "Publier ce logement",
+    visitedOn: "Date de la visite",
+    visitHint: "Les voyageurs la verront sur l’annonce.",
+    publish: "Publier",
+    reject: "Refuser",
+    suspend: "Suspendre",
+    reason: "Motif",
+    reasonHint: "L’hôte le recevra tel quel.",
+    hostTold: "L’hôte a été prévenu",
+  },
+  en: {
+    title: "Verification",
+    queues: {
+      pending: "To visit",
+      verified: "Verified",
+      rejected: "Rejected",
+      suspended: "Suspended",
+    },
+    empty: "No properties here",
+    emptyDetail: "Listings that hosts submit arrive under “To visit”.",
+    contact: "Host's contact",
+    arrivalNotes: "Arrival notes",
+    verify: "Verify",
+    verifyTitle: "Publish this property",
+    visitedOn: "Date of the visit",
+    visitHint: "Guests will see it on the listing.",
+    publish: "Publish",
+    reject: "Reject",
+    suspend: "Suspend",
+    reason: "Reason",
+    reasonHint: "The host will get it as written.",
+    hostTold: "The host has been told",
+  },
+});
