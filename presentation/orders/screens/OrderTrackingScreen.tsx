@@ -13,6 +13,7 @@ import { receiptTexts } from "@/presentation/receipts/receipts.texts";
 import { AddressCard } from "@/presentation/shop/components/AddressCard";
 import { ArticleRow } from "@/presentation/shop/components/ArticleRow";
 import { TotalsCard } from "@/presentation/shop/components/TotalsCard";
+import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { CancelOrderButton } from "../components/CancelOrderButton";
 import { OrderProgress } from "../components/OrderProgress";
 import { orderTexts } from "../orders.texts";
@@ -53,6 +54,7 @@ export function OrderTrackingScreen({ id }: { id: string }): ReactNode {
         />
       )}
       <CancelOrderButton order={order} cancel={cancelOrder} />
+      <NeedHelpButton purchaseId={id} />
     </Screen>
   );
 
