@@ -105,7 +105,7 @@ export type Listing = z.output<typeof listingForm>;
 const unchecked = paragraphsField(5000, 0).default("");
 /** The same form, unfinished and as it was typed. */
 export const listingDraft = z.object({
-  title: unchecked,
+  title: unchecked.removeDefault(),
   description: unchecked,
   city: unchecked,
   commune: unchecked,

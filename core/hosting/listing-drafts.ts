@@ -32,7 +32,7 @@ const unsent = createAccountStore<Record<string, OpenListing | undefined>>(
 const forget = (slot: string): void => unsent.setState({ [slot]: undefined });
 
 function valuesOf(property: OwnProperty | undefined): ListingValues {
-  if (!property) return listingDraft.parse({ city: ABIDJAN });
+  if (!property) return listingDraft.parse({ title: "", city: ABIDJAN });
   const { draft, nightlyXof, tourUrl } = property;
   return (
     draft ??

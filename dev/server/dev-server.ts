@@ -12,6 +12,7 @@ import type { Services } from "@/server/services.interface";
 import { createDatabaseIfMissing } from "./database";
 import { devPage } from "./dev-page";
 import { loginsPanel } from "./samples/accounts.samples";
+import { staysPanel } from "./samples/stays/tour-page";
 import { standInCalendarSite } from "./stand-ins/calendar-site";
 import { checkoutPanel } from "./stand-ins/checkout-page";
 import { esimPanel } from "./stand-ins/esim-panel";
@@ -125,6 +126,7 @@ export async function createDevServer(options: DevOptions): Promise<DevServer> {
       checkoutPanel(records("checkouts"), port),
       flightPanel(server.platform, flightBooks(records)),
       notificationPanel(server.platform),
+      staysPanel,
       esimPanel(server.platform, records("esim-usage")),
     ]),
   );

@@ -1,10 +1,12 @@
 import type { DevServer } from "../dev-server";
 import { addSampleAccounts } from "./accounts.samples";
 import { addSampleShop } from "./shop.samples";
+import { addSampleStays } from "./stays.samples";
 
 const SAMPLES: Record<string, (server: DevServer) => Promise<void>> = {
   accounts: addSampleAccounts,
   shop: addSampleShop,
+  stays: addSampleStays,
 };
 
 /** Each set is added once to a database, so what a developer then changes stays changed. */
