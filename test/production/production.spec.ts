@@ -52,6 +52,8 @@ test("in the built app, a new user signs in by e-mail and loads a balance throug
   await phone.sees("Code à 6 chiffres");
   await phone.type("Code à 6 chiffres", mailedCode("aya@somogo.test"));
   await phone.type("Prénom et nom", "Aya Kouassi");
+  await phone.tap("Pays de résidence");
+  await phone.tap(/Côte d’Ivoire/);
   await phone.tap("Commencer");
 
   await phone.sees("Aucune activité pour le moment");
