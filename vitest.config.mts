@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
-    include: ["test/{contract,server}/**/*.test.ts"],
+    include: ["test/{contract,faults,server}/**/*.test.ts"],
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
