@@ -2,6 +2,7 @@ import type { RouteConfig } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
 import {
   IDEMPOTENCY_HEADER,
+  noInput,
   noOutput,
   type Endpoint,
 } from "@/contract/endpoint";
@@ -23,30 +24,31 @@ const asJson = (
 /** The fields that a caller sends, beneath the checks and cleaning that wrap them. */
 function fieldsOf(input: z.ZodTypeAny): z.ZodRawShape {
   if (input instanceof z.ZodEffects) return fieldsOf(input.innerType());
+  if (input instanceof z.ZodIntersection)
+    return { ...fieldsOf(input._def.left), ...fieldsOf(input._def.right) };
   if (input instanceof z.ZodObject) return input.shape;
-  throw new Error("An endpoint's input must be an object");
+  throw new Error("An input that fills a path or a query must be an object");
 }
 
-function describeRequest({
+function describeInput({
   method,
   path,
   input,
-  keyed,
 }: Endpoint): RouteConfig["request"] {
+  const asBody = (schema: z.ZodTypeAny): RouteConfig["request"] => ({
+    body: { required: true, content: asJson(schema) },
+  });
+  if (input === noInput) return {};
+  if (method !== "GET" && !path.includes(":")) return asBody(input);
+
   const fields = Object.entries(fieldsOf(input));
   const isInPath = ([name]: [string, unknown]): boolean =>
     path.split("/").includes(`:${name}`);
+  const params = z.object(Object.fromEntries(fields.filter(isInPath)));
   const others = fields.filter((field) => !isInPath(field));
+  if (others.length === 0) return { params };
   const rest = z.object(Object.fromEntries(others));
-  return {
-    params: z.object(Object.fromEntries(fields.filter(isInPath))),
-    headers: keyed && idempotencyHeader,
-    ...(method === "GET"
-      ? { query: rest }
-      : others.length > 0 && {
-          body: { required: true, content: asJson(rest) },
-        }),
-  };
+  return { params, ...(method === "GET" ? { query: rest } : asBody(rest)) };
 }
 
 export function describeEndpoint(
@@ -63,7 +65,10 @@ export function describeEndpoint(
     summary,
     description: access === "staff" ? "For staff only." : undefined,
     security: access === "public" ? [] : undefined,
-    request: describeRequest(endpoint),
+    request: {
+      ...describeInput(endpoint),
+      headers: endpoint.keyed && idempotencyHeader,
+    },
     responses: {
       ...(output === noOutput
         ? { 204: { description: "Done." } }
