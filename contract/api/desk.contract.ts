@@ -59,6 +59,7 @@ const purchaseFileSchema = z.object({
         createdAt: true,
       })
       .extend({
+        transactionId: z.string().nullable(),
         refundStatus: z.enum(["pending", "manual", "done"]).nullable(),
         refundReference: z.string().nullable(),
       }),

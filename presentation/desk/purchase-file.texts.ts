@@ -23,6 +23,7 @@ export const fileTexts = defineTexts({
       done: "Remboursé",
     },
     providerRef: "Référence du prestataire",
+    transactionId: "Numéro de transaction",
     refundReference: "Référence du remboursement",
     providerSays: {
       paid: "Le prestataire confirme avoir encaissé ce paiement.",
@@ -98,6 +99,7 @@ export const fileTexts = defineTexts({
       done: "Refunded",
     },
     providerRef: "Provider’s reference",
+    transactionId: "Transaction number",
     refundReference: "Refund’s reference",
     providerSays: {
       paid: "The provider confirms that it took this payment.",

@@ -39,6 +39,8 @@ create table payments (
   amount bigint not null check (amount > 0),
   status text not null,
   provider_ref text not null,
+  -- The number that the payer sees in their wallet.
+  transaction_id text,
   checkout_url text,
   checkout_secret text,
   checkout_expires_at timestamptz,
@@ -50,6 +52,7 @@ create table payments (
   unique (provider_ref, method)
 );
 create index on payments (purchase_id);
+create index on payments (upper(transaction_id)) where transaction_id is not null;
 create unique index one_live_payment on payments (purchase_id) where status in ('pending', 'succeeded');
 create index on payments (watch_at) where watch_at is not null;
 create unique index payments_request_key on payments (user_id, request_key) where request_key is not null;

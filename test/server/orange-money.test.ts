@@ -75,6 +75,7 @@ test("a notification that the status call confirms credits a load once", async (
   const stored = await server.db.one(
     sql`select * from payments where id = ${payment.id}`,
   );
+  expect(stored.transactionId).toBe(order.txnid);
   expect(JSON.stringify(stored)).not.toContain(order.notif_token);
 });
 

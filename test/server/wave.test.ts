@@ -199,6 +199,20 @@ test("money whose webhook never comes is refunded", async () => {
   expect(wave.refunded).toContain(session);
 });
 
+test("staff find a purchase by the transaction number that its payer sees", async () => {
+  const { session, payment } = await startTopUp();
+  await deliver(server.url, wave.pay(session));
+  const transactionId = wave.sessions.get(session).transaction_id;
+
+  const staff = await server.signUp({ role: "staff" });
+  const { items } = await ok(
+    staff.get("/admin/desk/purchases", { query: transactionId.toLowerCase() }),
+  );
+  expect(items).toMatchObject([{ id: payment.targetId }]);
+  const file = await ok(staff.get(`/admin/desk/purchases/${payment.targetId}`));
+  expect(file.payments).toMatchObject([{ transactionId }]);
+});
+
 test("a refund whose reply is lost is asked again, and never handed to staff", async () => {
   const { session, status, refund } = await startTopUp(1044);
   wave.failNext(new RegExp(`${session}/refund`), { after: true, cut: true });

@@ -57,6 +57,9 @@ export function PaymentAttemptCard({ payment, answer }: Props): ReactNode {
       {method !== "balance" && (
         <CopyRow label={t.providerRef} value={payment.providerRef} />
       )}
+      {payment.transactionId && (
+        <CopyRow label={t.transactionId} value={payment.transactionId} />
+      )}
       {refundReference && (
         <CopyRow label={t.refundReference} value={refundReference} />
       )}

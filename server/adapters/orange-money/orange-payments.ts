@@ -19,7 +19,10 @@ const openedSchema = z.object({
   notif_token: z.string().min(1),
   payment_url: z.string().url(),
 });
-const statusSchema = z.object({ status: z.string() });
+const statusSchema = z.object({
+  status: z.string(),
+  txnid: z.string().nullish(),
+});
 const notificationSchema = z.object({ notif_token: z.string() });
 
 /** What is stored as the checkout's secret. */
@@ -51,13 +54,13 @@ export function createOrangePayments(
   ) => {
     const { payToken } = readTokens(secret);
     const body = { order_id: providerRef, amount, pay_token: payToken };
-    const { status } = await call(
+    const { status, txnid } = await call(
       { path: "/transactionstatus", body, schema: statusSchema },
       signal,
     );
     // The reply names no amount: it is about the order and the amount that we named.
     if (status === "SUCCESS")
-      return { status: "paid", amount, currency: "XOF" };
+      return { status: "paid", amount, currency: "XOF", transactionId: txnid };
     return {
       status: status === "FAILED" || status === "EXPIRED" ? "failed" : "open",
     };

@@ -26,6 +26,7 @@ const sessionSchema = z.object({
   currency: z.string(),
   checkout_status: z.string(),
   payment_status: z.string(),
+  transaction_id: z.string().nullish(),
 });
 
 const eventSchema = z.object({
@@ -39,9 +40,9 @@ const eventSchema = z.object({
 type SessionState = CheckoutResult | { status: "open" };
 
 function stateOf(session: z.output<typeof sessionSchema>): SessionState {
-  const { amount, currency } = session;
+  const { amount, currency, transaction_id: transactionId } = session;
   if (session.payment_status === "succeeded")
-    return { status: "paid", amount, currency };
+    return { status: "paid", amount, currency, transactionId };
   return { status: session.checkout_status === "expired" ? "failed" : "open" };
 }
 

@@ -17,7 +17,7 @@ export function listPaymentsOf(
 ): Promise<PurchaseFile["payments"]> {
   return connection.rows(sql`
     select id, method, coalesce(refunds.amount, payments.amount) as amount, payments.status, provider_ref,
-      payments.created_at, refunds.status as refund_status, reference as refund_reference
+      transaction_id, payments.created_at, refunds.status as refund_status, reference as refund_reference
     from payments left join refunds on payment_id = id
     where purchase_id = ${purchaseId} order by payments.created_at desc limit ${MAX_PAGE_SIZE}`);
 }

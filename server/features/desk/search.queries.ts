@@ -45,6 +45,7 @@ export function searchPurchases(
       or id = any(array(
         select ${id}::uuid
         union all select purchase_id from payments where provider_ref = any(${[query, lower, upper]}) or id = ${id}
+        union all select purchase_id from payments where upper(transaction_id) = ${upper} and transaction_id is not null
         union all select purchase_id from refunds join payments on id = payment_id
           where upper(reference) = ${upper} and reference is not null
         union all select id from topups where target = any(${[...phones, upper.replace(/(?<=\w)[ .-]+/g, "")]})))`,

@@ -31,7 +31,14 @@ export interface Checkout {
 }
 
 export type CheckoutResult =
-  { status: "paid"; amount: number; currency: string } | { status: "failed" };
+  | {
+      status: "paid";
+      amount: number;
+      currency: string;
+      /** The number that the payer sees in their wallet, by which staff can find the purchase. */
+      transactionId?: string | null;
+    }
+  | { status: "failed" };
 
 export type PaymentEvent = CheckoutResult & { providerRef: string };
 

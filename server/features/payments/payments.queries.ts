@@ -79,6 +79,16 @@ export function setPaymentStatus(
   );
 }
 
+export function setTransactionId(
+  tx: Transaction,
+  id: string,
+  transactionId: string,
+): void {
+  tx.queue(
+    sql`update payments set transaction_id = ${transactionId} where id = ${id}`,
+  );
+}
+
 export async function setWatchTime(
   connection: Connection,
   id: string,

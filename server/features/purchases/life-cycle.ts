@@ -12,7 +12,11 @@ import type { Platform } from "@/server/platform/platform.interface";
 import { available, found } from "@/server/platform/refusal";
 import { notify } from "../notifications/notifications.service";
 import type { PaymentEvent } from "../payments/payment-provider.interface";
-import { findPayment, findPaymentByRef } from "../payments/payments.queries";
+import {
+  findPayment,
+  findPaymentByRef,
+  setTransactionId,
+} from "../payments/payments.queries";
 import {
   beginRefund,
   capturePayment,
@@ -109,6 +113,8 @@ export class LifeCycle implements Settlement {
       ]);
       if (!purchase || !payment)
         return log.warn({ method }, "webhook for an unknown payment");
+      if (event.status === "paid" && event.transactionId)
+        setTransactionId(tx, payment.id, event.transactionId);
 
       if (event.status === "failed") {
         if (payment.status === "pending")

@@ -160,6 +160,7 @@ export async function startWave({
       if (session.checkout_status !== "open") return undefined;
       session.checkout_status = "complete";
       session.payment_status = "succeeded";
+      session.transaction_id = newId("T", 5).toUpperCase();
       return webhook("checkout.session.completed", session);
     },
 
