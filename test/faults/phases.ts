@@ -57,8 +57,8 @@ export async function unfinishedWork({ db, clock }) {
     union all select 'refund ' || payment_id || ' is still pending' from refunds where status = 'pending'
     union all select 'payout ' || id || ' is still ' || state from payouts
     where state in ('scheduled', 'sending', 'failed') and due_at <= ${clock.now()}
-    union all select 'payment ' || id || ' still waits for its last look' from payments
-    where watch_at is not null and checkout_expires_at + interval '1 day' <= ${clock.now()}`);
+    union all select 'payment ' || id || ' has not been read since its page expired' from payments
+    where watch_at < checkout_expires_at + interval '20 hours'`);
   return rows.map(({ work }) => work);
 }
 

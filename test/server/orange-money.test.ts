@@ -12,6 +12,7 @@ import { OUTAGES, patiently, signalFor } from "../support/loopback/outages";
 import { serveTests } from "../support/serve-tests";
 
 const LONGEST_PUBLIC_URL = `${"https://".padEnd(MAX_PUBLIC_URL_LENGTH - 5, "s")}.test`;
+const STILL_PENDING = { status: 201, body: { status: "PENDING" } };
 
 const clock = { now: () => server.clock.now() };
 const orange = await startOrangeMoney({ clock });
@@ -114,12 +115,10 @@ test.each([
   },
 );
 
-test("a status that lags behind its notification is waited for", async () => {
+test("a status call that fails, or lags behind its notification, is tried again", async () => {
   const { orderId, status } = await startLoad();
-  orange.failNext(/transactionstatus/, {
-    status: 201,
-    body: { status: "PENDING" },
-  });
+  for (const fault of [{ cut: true }, STILL_PENDING])
+    orange.failNext(/transactionstatus/, fault);
   expect(await deliver(server.url, orange.pay(orderId))).toBe(200);
   expect(await status()).toBe("succeeded");
 });
@@ -128,13 +127,14 @@ test("a notification that cannot be confirmed pays nothing, logs no secret, and 
   const { order, orderId, status } = await startLoad();
   const notification = orange.pay(orderId);
   for (const fault of [
-    { status: 502 },
+    STILL_PENDING,
+    { status: 429 },
     { status: 201 },
     { status: 201, body: "" },
-  ]) {
+    { status: 502 },
+  ])
     orange.failNext(/transactionstatus/, fault);
-    expect(await deliver(server.url, notification)).toBe(503);
-  }
+  expect(await deliver(server.url, notification)).toBe(503);
   expect(await status()).toBe("pending");
   expect(server.logLines.join()).toContain("Orange Money answered 502");
   expect(server.logLines.join()).not.toMatch(

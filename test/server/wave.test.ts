@@ -199,6 +199,22 @@ test("money whose webhook never comes is refunded", async () => {
   expect(wave.refunded).toContain(session);
 });
 
+test("a checkout that can never be read is asked about less and less often", async () => {
+  const { session, status } = await startTopUp();
+  const read = `GET /v1/checkout/sessions/${session}`;
+  const reads = () =>
+    wave.requests.filter((request) => request === read).length;
+  wave.pay(session);
+  for (const wait of [{ minutes: 16 }, { days: 10 }]) {
+    wave.failNext(new RegExp(`${session}$`), { status: 500 });
+    await server.advance(wait);
+  }
+  await server.advance({ hours: 12 });
+  expect(reads()).toBe(2);
+  await server.advance({ hours: 13 });
+  expect(await status()).toBe("refunded");
+});
+
 test("staff find a purchase by the transaction number that its payer sees", async () => {
   const { session, payment } = await startTopUp();
   await deliver(server.url, wave.pay(session));

@@ -11,7 +11,7 @@ import { createOrangeApi, type OrangeSettings } from "./orange-api";
 /** Orange takes addresses of 120 characters, and our longest path, the notification's, has 66. */
 export const MAX_PUBLIC_URL_LENGTH = 54;
 const PAY_TOKEN_MINUTES = 10;
-/** Orange may never repeat a notification, so a status that lags behind one is waited for. */
+/** Orange may never repeat a notification, so a status call that fails or lags behind it is tried again. */
 const STATUS_WAITS_MS = [0, 250, 1000, 2000, 4000];
 
 const openedSchema = z.object({
@@ -112,15 +112,20 @@ export function createOrangePayments(
       if (!isGenuine) return "forged";
 
       // A notification is unsigned, so only the status call is believed.
+      let cause: unknown;
       for (const wait of STATUS_WAITS_MS) {
         await sleep(wait, null, { signal });
-        const result = await readCheckout(checkout, signal);
-        if (result.status !== "open")
-          return { ...result, providerRef: checkout.providerRef };
+        try {
+          const result = await readCheckout(checkout, signal);
+          if (result.status !== "open")
+            return { ...result, providerRef: checkout.providerRef };
+        } catch (error) {
+          cause = error;
+        }
       }
-      throw new Error(
-        "Orange Money has not settled a payment that it notified",
-      );
+      throw new Error("Orange Money did not confirm its notification", {
+        cause,
+      });
     },
   };
 }

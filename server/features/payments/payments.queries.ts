@@ -99,9 +99,11 @@ export async function setWatchTime(
   );
 }
 
+/** Sets the time of a retry, which grows with age: a provider may never answer about an old checkout. */
 export function claimDueWatches(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
-    update payments set watch_at = ${tx.now}::timestamptz + interval '5 minutes'
+    update payments
+    set watch_at = ${tx.now}::timestamptz + greatest((${tx.now}::timestamptz - checkout_expires_at) / 10, interval '5 minutes')
     where id in (select id from payments where watch_at <= ${tx.now} limit 200 for update skip locked)
     returning id`);
 }
