@@ -1,6 +1,10 @@
 import type { ReactNode } from "react";
 import type { DateInputProps } from "./date-input.interface";
 
+/** What react-native-web gives text, and a plain input does not inherit. */
+const SYSTEM_FONT =
+  "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif";
+
 export function DateInput({
   label,
   mode = "date",
@@ -12,6 +16,7 @@ export function DateInput({
     <input
       {...range}
       type={mode}
+      style={{ colorScheme: "dark", fontFamily: SYSTEM_FONT }}
       aria-label={label}
       aria-invalid={invalid}
       onChange={(event) => onChange(event.target.value)}
