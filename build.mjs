@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
-import { cp, rm } from "node:fs/promises";
+import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
+import { brotliCompressSync } from "node:zlib";
 import { build } from "esbuild";
 
 await rm("dist", { recursive: true, force: true });
@@ -24,3 +25,9 @@ execFileSync(
     env: { ...process.env, EXPO_NO_DOTENV: "1", EXPO_PUBLIC_API_URL: "" },
   },
 );
+
+for (const name of await readdir("dist/web", { recursive: true })) {
+  const file = `dist/web/${name}`;
+  if (/\.(js|css|ttf)$/.test(name))
+    await writeFile(`${file}.br`, brotliCompressSync(await readFile(file)));
+}

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, test } from "@playwright/test";
 import { SAMPLE_ACCOUNTS } from "@/dev/server/samples/accounts.samples";
 import { phoneOn } from "../e2e/support/phone";
@@ -141,9 +142,22 @@ test("the app is compressed, cached and under security headers", async () => {
   });
 
   const [script] = (await page.text()).match(/\/_expo\/[^"]+index[^"]+\.js/);
-  const { headers } = await fetch(first.url + script);
-  expect(headers.get("content-encoding")).toMatch(/br|gzip/);
-  expect(headers.get("cache-control")).toContain("immutable");
+  for (const encoding of ["br", "gzip"]) {
+    const reply = await fetch(first.url + script, {
+      headers: { "accept-encoding": encoding },
+    });
+    expect(Object.fromEntries(reply.headers)).toMatchObject({
+      "content-encoding": encoding,
+      "content-type": expect.stringContaining("javascript"),
+      "cache-control": expect.stringContaining("immutable"),
+      vary: "Accept-Encoding",
+    });
+    // Only a copy made by the build has a length that is known in advance.
+    expect(reply.headers.has("content-length")).toBe(encoding === "br");
+    expect(await reply.text()).toBe(
+      await readFile(`dist/web${script}`, "utf8"),
+    );
+  }
   expect((await fetch(`${first.url}/_expo/gone.js`)).status).toBe(404);
 });
 
