@@ -11,7 +11,8 @@ export type CalendarReading = StayDates[] | ImportFailure;
 
 function listEvents(text: string): ICAL.Component[] | undefined {
   try {
-    const parsed = ICAL.parse(text);
+    const lines = text.split(/[\r\n]+/).map((line) => line.trimEnd());
+    const parsed = ICAL.parse(lines.join("\n"));
     const roots: ICAL.Component[] = (
       typeof parsed[0] === "string" ? [parsed] : parsed
     ).map((root: unknown[]) => new ICAL.Component(root));
