@@ -16,6 +16,7 @@ import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { Section } from "@/presentation/components/layout/Section";
 import { RowCard } from "@/presentation/components/RowCard";
+import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { useSavedItem } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { PlaceMap } from "@/presentation/maps/PlaceMap";
@@ -89,6 +90,7 @@ export function StayBookingScreen({ id }: { id: string }): ReactNode {
             <CancellationTerms checkIn={booking.checkIn} />
           )}
           <CancelStayButton booking={booking} party="guest" />
+          <NeedHelpButton purchaseId={id} />
         </Screen>
       )}
     </QueryScreen>

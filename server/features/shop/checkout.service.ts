@@ -31,7 +31,6 @@ import {
   soldOut,
   stockJustMoved,
   unknownArticle,
-  wrongStep,
 } from "./orders.texts";
 import {
   listOffers,
@@ -159,8 +158,8 @@ export function sellOrders(
       price(userId, found(await findOrder(db, id))),
     async release(tx, { id }) {
       const order = await markReleased(tx, id);
-      if (!order) throw wrongStep("shipped");
-      moveStock(tx, "return", order.items);
+      // A shipped order is refunded from the desk, and staff judge whether what comes back can be sold.
+      if (!order.shippedAt) moveStock(tx, "return", order.items);
     },
   });
 

@@ -41,7 +41,7 @@ const selectOrders = sql`
 
 const AT_STEP: Record<ShippingStatus, Statement> = {
   paid: sql`not released and shipped_at is null and paid_at is not null`,
-  shipped: sql`shipped_at is not null and orders.delivered_at is null`,
+  shipped: sql`not released and shipped_at is not null and orders.delivered_at is null`,
   delivered: sql`orders.delivered_at is not null`,
 };
 
@@ -117,9 +117,9 @@ export async function countBought(
 export function markReleased(
   tx: Transaction,
   id: string,
-): Promise<Pick<OrderRow, "items"> | undefined> {
-  return tx.first(
-    sql`update orders set released = true where id = ${id} and shipped_at is null returning items`,
+): Promise<Pick<OrderRow, "items" | "shippedAt">> {
+  return tx.one(
+    sql`update orders set released = true where id = ${id} returning items, shipped_at`,
   );
 }
 

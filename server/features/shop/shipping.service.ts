@@ -64,7 +64,8 @@ export function createShipping(
         const { status } = ownedBy(ownerId ?? order.userId, order);
         if (status === "pending_payment")
           await purchases.fail(tx, purchase, "abandoned");
-        else if (status !== "cancelled") await purchases.cancel(tx, purchase);
+        else if (status === "paid") await purchases.cancel(tx, purchase);
+        else if (status !== "cancelled") throw wrongStep("shipped");
       }),
   };
 }
