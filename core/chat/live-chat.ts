@@ -5,7 +5,7 @@ import { onLiveEvent } from "../api/live-connection";
 import { queryClient, refreshQueries } from "../api/query-client";
 import { conversationsQuery, unreadMessagesQuery } from "./chat.actions";
 import { discardUnsent, markRefused, resendWaiting } from "./outbox.store";
-import { THREADS_KEY, useArrivalsStore } from "./thread";
+import { THREADS_KEY, useThreadChangesStore } from "./thread";
 
 /** A burst of messages refreshes the lists once. */
 const BURST_MS = 300;
@@ -23,7 +23,7 @@ export function watchChat(): () => void {
   }
 
   function receive({ message }: { message: Message }): void {
-    useArrivalsStore.setState(({ arrivals }) => ({
+    useThreadChangesStore.setState(({ arrivals }) => ({
       arrivals: [...arrivals, message],
     }));
     discardUnsent(message.clientId);
@@ -51,6 +51,6 @@ export function watchChat(): () => void {
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(timer);
-    useArrivalsStore.setState({ arrivals: [] });
+    useThreadChangesStore.setState(useThreadChangesStore.getInitialState());
   };
 }

@@ -7,12 +7,16 @@ const PAGE_SIZE = 30;
 
 export const THREADS_KEY = [chatEndpoints.messages.path];
 
-/**
- * What the socket has brought since sign-in, in order. It is kept apart from the fetched pages,
- * where a fetch that was already under way would overwrite it.
- */
-export const useArrivalsStore = create<{ arrivals: Message[] }>(() => ({
+interface ThreadChanges {
+  /** What the socket has brought, in order. */
+  arrivals: Message[];
+  reportedIds: string[];
+}
+
+/** Since sign-in. They are kept apart from the fetched pages, where a fetch already under way would undo them. */
+export const useThreadChangesStore = create<ThreadChanges>(() => ({
   arrivals: [],
+  reportedIds: [],
 }));
 
 export interface ThreadPage extends Page<Message> {
@@ -24,7 +28,7 @@ export async function fetchThreadPage(
   id: string,
   cursor: string | undefined,
 ): Promise<ThreadPage> {
-  const arrivalsCovered = useArrivalsStore.getState().arrivals.length;
+  const arrivalsCovered = useThreadChangesStore.getState().arrivals.length;
   const page = await callApi(chatEndpoints.messages, {
     id,
     cursor,
@@ -37,12 +41,16 @@ export async function fetchThreadPage(
 export function mergeThread(
   conversationId: string,
   pages: ThreadPage[],
-  arrivals: Message[],
+  { arrivals, reportedIds }: ThreadChanges,
 ): Message[] {
   const messages = [
     ...pages.flatMap((page) => page.items),
     ...arrivals.slice(pages[0]?.arrivalsCovered),
-  ].filter((message) => message.conversationId === conversationId);
+  ].filter(
+    (message) =>
+      message.conversationId === conversationId &&
+      !reportedIds.includes(message.id),
+  );
   return [
     ...new Map(messages.map((message) => [message.id, message])).values(),
   ].sort((a, b) => b.seq - a.seq);

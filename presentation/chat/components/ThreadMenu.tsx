@@ -35,7 +35,7 @@ export function ThreadMenu({
         variant="secondary"
         icon="ban"
         label={t.block}
-        onPress={() => block.run({ id: otherId })}
+        onPress={() => block.run(otherId)}
       />
       <ReportButton targetType="user" targetId={otherId} onSent={onClose} />
     </Sheet>

@@ -8,7 +8,7 @@ import {
   fetchThreadPage,
   mergeThread,
   THREADS_KEY,
-  useArrivalsStore,
+  useThreadChangesStore,
 } from "@/core/chat/thread";
 import { useIsOnline } from "@/presentation/hooks/useIsOnline";
 import type { LoadableList } from "@/presentation/hooks/useRead";
@@ -46,10 +46,10 @@ export function useThread(id: string): LoadableList<Message> {
     getNextPageParam: (page) => page.nextCursor,
     subscribed: useIsFocused(),
   });
-  const { arrivals } = useArrivalsStore();
+  const changes = useThreadChangesStore();
   const messages = useMemo(
-    () => data && mergeThread(id, data.pages, arrivals),
-    [id, data, arrivals],
+    () => data && mergeThread(id, data.pages, changes),
+    [id, data, changes],
   );
   useReadReceipt(id, messages);
 
