@@ -44,7 +44,8 @@ export function phoneOn(page: Page, url: string) {
               `^${name.replace(/[.*+?()[\]$]/g, "\\$&").replaceAll(" ", "\\s")}(?![a-zé])`,
             )
           : name;
-      const sheet = page.getByRole("dialog").last();
+      // A sheet gets its dialog role only once it has faded in.
+      const sheet = page.locator("[aria-modal]").last();
       await (
         (await sheet.count())
           ? sheet.locator(control(pattern)).or(control(pattern)).last()
