@@ -38,3 +38,20 @@ jest.mock("expo-notifications", () => ({
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
+const mockView = (testID) =>
+  function NativeView({ ref, ...props }) {
+    const { View } = jest.requireActual("react-native");
+    return jest
+      .requireActual("react")
+      .createElement(View, { testID, ...props });
+  };
+jest.mock("expo-video", () => ({
+  useVideoPlayer: (url) => ({ url, play() {} }),
+  VideoView: mockView("video"),
+}));
+jest.mock("react-native-webview", () => ({ WebView: mockView("web-view") }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: mockView("map"),
+  Marker: mockView("marker"),
+}));
