@@ -11,7 +11,7 @@ import { countryName } from "@/helpers/countries";
 
 /** The form holds both zones' fields, so switching zone loses nothing. */
 export function toTypedDestination(
-  { name, phone }: User,
+  { name, phone }: Pick<User, "name" | "phone">,
   last: StoredDestination | null,
 ): TypedDestination {
   const blank = {

@@ -1,10 +1,12 @@
 import type { DevServer } from "../dev-server";
 import { addSampleAccounts } from "./accounts.samples";
+import { addSampleFamily } from "./family.samples";
 import { addSampleShop } from "./shop.samples";
 import { addSampleStays } from "./stays.samples";
 
 const SAMPLES: Record<string, (server: DevServer) => Promise<void>> = {
   accounts: addSampleAccounts,
+  family: addSampleFamily,
   shop: addSampleShop,
   stays: addSampleStays,
 };

@@ -5,10 +5,9 @@ import { chatUrl, type ChatInvitation } from "@/contract/api/whatsapp.contract";
 import { formatPhone } from "@/contract/rules/phone";
 import { inviteRelative, revokeInvitation } from "@/core/family/family.actions";
 import { AppText } from "@/presentation/components/AppText";
-import { Button } from "@/presentation/components/Button";
 import { Card } from "@/presentation/components/Card";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { IconDisc } from "@/presentation/components/Icon";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { Pill } from "@/presentation/components/Pill";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useTexts } from "@/presentation/hooks/useTexts";
@@ -51,25 +50,16 @@ function Invite({ relative: { id, name, phone } }: Props): ReactNode {
 
 function Revoke({ relative: { id, name } }: Props): ReactNode {
   const t = useTexts(familyTexts);
-  const [isRevoking, setIsRevoking] = useState(false);
   return (
     <>
       <AppText variant="caption">{t.askingOn(name)}</AppText>
-      <Button
+      <ConfirmButton
         variant="secondary"
-        compact
+        title={t.asking}
+        detail={t.revokeDetail(name)}
         label={t.revoke}
-        onPress={() => setIsRevoking(true)}
+        action={() => revokeInvitation({ id })}
       />
-      {isRevoking && (
-        <ConfirmSheet
-          title={t.asking}
-          detail={t.revokeDetail(name)}
-          label={t.revoke}
-          action={() => revokeInvitation({ id })}
-          onClose={() => setIsRevoking(false)}
-        />
-      )}
     </>
   );
 }

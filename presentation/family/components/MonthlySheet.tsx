@@ -9,11 +9,9 @@ import { startMonthly } from "@/core/family/family.actions";
 import { serverNow } from "@/core/system/server-time";
 import { ChoiceRow } from "@/presentation/components/forms/ChoiceRow";
 import { TextField } from "@/presentation/components/forms/TextField";
-import { Sheet } from "@/presentation/components/layout/Sheet";
-import { WriteButton } from "@/presentation/components/WriteButton";
+import { FormSheet } from "@/presentation/components/layout/FormSheet";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
-import { useWrite } from "@/presentation/hooks/useWrite";
 import { monthlyTexts } from "../monthly.texts";
 
 export function MonthlySheet({
@@ -33,7 +31,6 @@ export function MonthlySheet({
   });
   const values = useWatch({ control: form.control });
   const day = monthlyFields.safeParse(values).data?.dayOfMonth;
-  const start = useWrite(startMonthly, { form, onSuccess: onClose });
 
   function explain(dayOfMonth: number): string {
     const first = t.firstOn(
@@ -43,16 +40,12 @@ export function MonthlySheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t.title}
+      form={form}
+      label={t.start}
+      save={startMonthly}
       onClose={onClose}
-      footer={
-        <WriteButton
-          write={start}
-          label={t.start}
-          onPress={form.handleSubmit(start.run)}
-        />
-      }
     >
       <View role="radiogroup" aria-label={t.title} className="gap-2">
         {[t.reminder, t.automatic].map((mode) => (
@@ -74,6 +67,6 @@ export function MonthlySheet({
         maxLength={2}
         selectTextOnFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

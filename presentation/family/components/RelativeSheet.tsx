@@ -6,15 +6,12 @@ import {
 } from "@/contract/api/family.contract";
 import { formatPhone } from "@/contract/rules/phone";
 import { addRelative, editRelative } from "@/core/family/family.actions";
-import { commonTexts } from "@/presentation/components/common.texts";
 import { Chips } from "@/presentation/components/forms/Chips";
 import { FieldFrame } from "@/presentation/components/forms/FieldFrame";
 import { TextField } from "@/presentation/components/forms/TextField";
-import { Sheet } from "@/presentation/components/layout/Sheet";
-import { WriteButton } from "@/presentation/components/WriteButton";
+import { FormSheet } from "@/presentation/components/layout/FormSheet";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 import { useTexts } from "@/presentation/hooks/useTexts";
-import { useWrite } from "@/presentation/hooks/useWrite";
 import { familyTexts } from "../family.texts";
 
 interface Props {
@@ -48,17 +45,13 @@ export function RelativeSheet({
   onClose,
 }: Props): ReactNode {
   const t = useTexts(familyTexts);
-  const common = useTexts(commonTexts);
   const [id, setId] = useState(relative?.id ?? "");
   const form = useSchemaForm(
     relativeFields,
     toTyped({ ...relative, ...known }),
   );
-  const save = useWrite(
-    (fields: RelativeFields): Promise<unknown> =>
-      id ? editRelative({ ...fields, id }) : addRelative(fields),
-    { form, onSuccess: onClose },
-  );
+  const save = (fields: RelativeFields): Promise<unknown> =>
+    id ? editRelative({ ...fields, id }) : addRelative(fields);
 
   function addTo(chosenId: string): void {
     setId(chosenId);
@@ -68,17 +61,7 @@ export function RelativeSheet({
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={
-        <WriteButton
-          write={save}
-          label={common.save}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
-    >
+    <FormSheet title={title} form={form} save={save} onClose={onClose}>
       {candidates.length > 0 && (
         <FieldFrame label={t.addTo}>
           <Chips
@@ -113,6 +96,6 @@ export function RelativeSheet({
         hint={t.meterHint}
         inputMode="numeric"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

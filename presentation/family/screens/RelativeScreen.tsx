@@ -6,10 +6,9 @@ import { familyQuery, removeRelative } from "@/core/family/family.actions";
 import { recipientOf, topUpRouteFor } from "@/core/family/relatives";
 import { AppText } from "@/presentation/components/AppText";
 import { Avatar } from "@/presentation/components/Avatar";
-import { Button } from "@/presentation/components/Button";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { EmptyState } from "@/presentation/components/feedback/EmptyState";
 import { IconButton } from "@/presentation/components/IconButton";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { goBack } from "@/presentation/components/layout/ScreenFrame";
@@ -19,6 +18,7 @@ import { useRead } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { TOP_UP_ICONS } from "@/presentation/topups/topup-icons";
 import { AskingCard } from "../components/AskingCard";
+import { DeliveryRow } from "../components/DeliveryRow";
 import { RelativeSheet } from "../components/RelativeSheet";
 import { familyTexts } from "../family.texts";
 
@@ -28,10 +28,9 @@ function RelativeDetails({ relative }: { relative: Relative }): ReactNode {
   const t = useTexts(familyTexts);
   const hasTopUps = useIsOffered("topups");
   const hasWhatsApp = useIsOffered("whatsapp");
-  const [sheet, setSheet] = useState<"edit" | "remove">();
+  const [isEditing, setIsEditing] = useState(false);
   const { id, name } = relative;
-  const edit = (): void => setSheet("edit");
-  const close = (): void => setSheet(undefined);
+  const edit = (): void => setIsEditing(true);
 
   function renderAction(kind: (typeof SENDABLE)[number]): ReactNode {
     const target = recipientOf(relative, kind)?.target;
@@ -69,23 +68,20 @@ function RelativeDetails({ relative }: { relative: Relative }): ReactNode {
         </AppText>
       </View>
       {hasTopUps && <Menu>{SENDABLE.map(renderAction)}</Menu>}
+      <DeliveryRow relative={relative} />
       {hasWhatsApp && <AskingCard relative={relative} />}
-      <Button
-        variant="danger"
+      <ConfirmButton
+        title={t.remove}
+        detail={t.removeDetail(name)}
         label={t.remove}
-        onPress={() => setSheet("remove")}
+        action={() => removeRelative({ id })}
+        onDone={goBack}
       />
-      {sheet === "edit" && (
-        <RelativeSheet title={t.edit} relative={relative} onClose={close} />
-      )}
-      {sheet === "remove" && (
-        <ConfirmSheet
-          title={t.remove}
-          detail={t.removeDetail(name)}
-          label={t.remove}
-          action={() => removeRelative({ id })}
-          onDone={goBack}
-          onClose={close}
+      {isEditing && (
+        <RelativeSheet
+          title={t.edit}
+          relative={relative}
+          onClose={() => setIsEditing(false)}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { FamilyRequest } from "@/contract/api/family.contract";
 import { formatInstant } from "@/contract/rules/dates";
@@ -12,11 +12,10 @@ import {
 import { useReserve } from "@/presentation/checkout/hooks/useReserve";
 import { AppText } from "@/presentation/components/AppText";
 import { Avatar } from "@/presentation/components/Avatar";
-import { Button } from "@/presentation/components/Button";
 import { Card } from "@/presentation/components/Card";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { FactRows } from "@/presentation/components/FactRows";
 import { Notice } from "@/presentation/components/feedback/Notice";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { Pill } from "@/presentation/components/Pill";
@@ -38,7 +37,6 @@ function RequestDetails({ request }: { request: FamilyRequest }): ReactNode {
   const language = useLanguage();
   const { id, relativeName, kind, target, amount, status, createdAt } = request;
   const accept = useReserve("topup", acceptRequest);
-  const [isDeclining, setIsDeclining] = useState(false);
   const facts = [
     {
       label: t.targets[kind],
@@ -58,11 +56,11 @@ function RequestDetails({ request }: { request: FamilyRequest }): ReactNode {
               label={t.accept}
               onPress={() => accept.run({ id })}
             />
-            <Button
-              variant="link"
+            <ConfirmButton
+              title={t.declineQuestion}
+              detail={t.declineDetail(relativeName)}
               label={t.decline}
-              disabled={accept.isDisabled}
-              onPress={() => setIsDeclining(true)}
+              action={() => declineRequest({ id })}
             />
           </>
         )
@@ -78,15 +76,6 @@ function RequestDetails({ request }: { request: FamilyRequest }): ReactNode {
         <FactRows facts={facts} />
       </Card>
       {status === "open" && <Notice text={t.answerGoesBack[kind]} />}
-      {isDeclining && (
-        <ConfirmSheet
-          title={t.declineQuestion}
-          detail={t.declineDetail(relativeName)}
-          label={t.decline}
-          action={() => declineRequest({ id })}
-          onClose={() => setIsDeclining(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -3,7 +3,10 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { Order } from "@/contract/api/orders.contract";
 import type { User } from "@/contract/api/users.contract";
-import { destinationSchema } from "@/contract/delivery-address";
+import {
+  destinationSchema,
+  type StoredDestination,
+} from "@/contract/delivery-address";
 import { subtotalOf } from "@/contract/rules/drops";
 import { formatXof } from "@/contract/rules/money";
 import type { ReviewedLine } from "@/core/shop/cart-rules";
@@ -24,6 +27,7 @@ import { cartTexts } from "../cart.texts";
 import { AddressCard } from "./AddressCard";
 import { CartLineRow } from "./CartLineRow";
 import { DestinationFields } from "./DestinationFields";
+import { KnownDestinations } from "./KnownDestinations";
 import { TotalsCard } from "./TotalsCard";
 
 interface Props {
@@ -69,6 +73,12 @@ export function CheckoutForm({ lines, user, lastOrder }: Props): ReactNode {
   // The server may refuse an old address, such as one in a country that we no longer serve.
   if (remembered && form.formState.errors.address) setRemembered(undefined);
 
+  function deliverTo(known: StoredDestination): void {
+    const typed = toTypedDestination(user, known);
+    form.reset(typed);
+    setRemembered(destinationSchema.safeParse(typed).data);
+  }
+
   return (
     <Screen
       title={t.title}
@@ -108,6 +118,7 @@ export function CheckoutForm({ lines, user, lastOrder }: Props): ReactNode {
               }
             }
           >
+            <KnownDestinations control={control} onChoose={deliverTo} />
             {remembered ? (
               <AddressCard destination={remembered} />
             ) : (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { AppText } from "@/presentation/components/AppText";
 import { Button } from "@/presentation/components/Button";
+import { Card } from "@/presentation/components/Card";
 import { CopyRow } from "@/presentation/components/CopyRow";
 import { Sheet } from "@/presentation/components/layout/Sheet";
 import { useTexts } from "@/presentation/hooks/useTexts";
@@ -37,7 +38,9 @@ export function ChatCodeSheet({
       }
     >
       <AppText>{instructions}</AppText>
-      <CopyRow label={t.code} value={code} shownAs={code} />
+      <Card className="p-1">
+        <CopyRow label={t.code} value={code} />
+      </Card>
     </Sheet>
   );
 }

@@ -14,8 +14,8 @@ import {
 } from "@/core/whatsapp/whatsapp.actions";
 import { AppText } from "@/presentation/components/AppText";
 import { Button } from "@/presentation/components/Button";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { IconDisc } from "@/presentation/components/Icon";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { RowCard } from "@/presentation/components/RowCard";
@@ -72,7 +72,6 @@ function Linked({
 }): ReactNode {
   const t = useTexts(whatsAppTexts);
   const language = useLanguage();
-  const [isUnlinking, setIsUnlinking] = useState(false);
 
   return (
     <Screen
@@ -95,20 +94,12 @@ function Linked({
         </AppText>
       </RowCard>
       <ChatExample />
-      <Button
-        variant="danger"
+      <ConfirmButton
+        title={t.unlinkQuestion}
+        detail={t.unlinkDetail}
         label={t.unlink}
-        onPress={() => setIsUnlinking(true)}
+        action={() => unlinkWhatsApp({})}
       />
-      {isUnlinking && (
-        <ConfirmSheet
-          title={t.unlinkQuestion}
-          detail={t.unlinkDetail}
-          label={t.unlink}
-          action={() => unlinkWhatsApp({})}
-          onClose={() => setIsUnlinking(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -160,6 +160,8 @@ export function listJoinedAs(
   senderId: string,
 ): Promise<RelativeRow[]> {
   return connection.rows(
-    sql`select ${columns} from relatives where sender_id = ${senderId} order by seq`,
+    sql`
+    select ${columns} from relatives join users on users.id = user_id
+    where sender_id = ${senderId} and deleted_at is null order by seq`,
   );
 }
