@@ -197,6 +197,9 @@ export function anonymisePurchases(
   description: Localized<PurchaseDescription>,
 ): void {
   tx.queue(
-    sql`update purchases set description = ${description}, codes = '{}' where user_id = ${userId}`,
+    sql`update purchases set description = ${description}, codes = '{}', request_key = null, request_hash = null where user_id = ${userId}`,
+  );
+  tx.queue(
+    sql`update payments set request_key = null, request_hash = null where user_id = ${userId} and request_key is not null`,
   );
 }

@@ -148,6 +148,16 @@ export function markCancelled(
     delete from booked_nights where property_id = ${booking.propertyId} and ${isNightOf(booking)} and booking_id = ${booking.id}`);
 }
 
-export function eraseHouseRules(tx: Transaction, hostId: string): void {
+/** A title or a house rule can name its host, and the guests' records quote both. */
+export function eraseListingCopies(tx: Transaction, hostId: string): void {
   tx.queue(sql`update stay_bookings set rules = '' where host_id = ${hostId}`);
+  tx.queue(sql`
+    with retitled as (
+      update purchases
+      set description = jsonb_set(jsonb_set(purchases.description, '{fr,title}', to_jsonb(city)), '{en,title}', to_jsonb(city))
+      from stay_bookings booking join properties on properties.id = property_id
+      where purchases.id = booking.id and booking.host_id = ${hostId} and purchases.description #>> '{fr,title}' <> city
+      returning purchases.id, user_id)
+    delete from notifications using retitled
+    where notifications.user_id = retitled.user_id and route like '%/' || retitled.id`);
 }

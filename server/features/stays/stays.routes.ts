@@ -10,7 +10,7 @@ import type { Purchases } from "../purchases/purchases.service";
 import { checkDates, priceBooking, withdrawHolds } from "./holds.service";
 import { searchStays } from "./search.queries";
 import {
-  eraseHouseRules,
+  eraseListingCopies,
   findBooking,
   findComingStay,
   listPaidBookings,
@@ -90,7 +90,7 @@ export function staysFeature(
         );
       },
       close: (tx, hostId) => withdrawHolds(purchases, tx, { hostId }),
-      erase: eraseHouseRules,
+      erase: eraseListingCopies,
     },
   };
 }
