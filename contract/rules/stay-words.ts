@@ -2,6 +2,7 @@ import { defineTexts, type Language } from "../language";
 import { formatDay } from "./dates";
 import {
   CHECK_IN_TIME,
+  countNights,
   dayInAbidjan,
   freeCancellationEnd,
   type StayDates,
@@ -11,6 +12,7 @@ import { SERVICE_FEE_PERCENT } from "./stay-price";
 /** What screens, receipts and notifications all say of a stay. */
 export const stayWords = defineTexts({
   fr: {
+    dates: "Dates",
     nightCount: (count: number) => `${count}\u00a0nuit${count > 1 ? "s" : ""}`,
     guestCount: (count: number) =>
       `${count}\u00a0voyageur${count > 1 ? "s" : ""}`,
@@ -21,6 +23,7 @@ export const stayWords = defineTexts({
     noRefund: "Non remboursable à moins de 48 h de l’arrivée",
   },
   en: {
+    dates: "Dates",
     nightCount: (count) => `${count}\u00a0night${count === 1 ? "" : "s"}`,
     guestCount: (count) => `${count}\u00a0guest${count === 1 ? "" : "s"}`,
     fee: `Service fee (${SERVICE_FEE_PERCENT}%)`,
@@ -36,6 +39,14 @@ export function describeDates(
   style: "date" | "dayMonth" = "date",
 ): string {
   return `${formatDay(checkIn, language, "dayMonth")} – ${formatDay(checkOut, language, style)}`;
+}
+
+export function describeParty(
+  stay: StayDates & { guests: number },
+  language: Language,
+): string {
+  const t = stayWords[language];
+  return `${t.nightCount(countNights(stay))} · ${t.guestCount(stay.guests)}`;
 }
 
 export function describeCancellation(

@@ -10,26 +10,28 @@ import { formatPin } from "@/contract/rules/pin";
 import { ABIDJAN } from "@/contract/rules/towns";
 import { randomUuid } from "@/helpers/random-uuid";
 import { callApi } from "../api/call-api";
+import type { Read } from "../api/queries";
 import { queryClient, refreshQueries } from "../api/query-client";
-import { createAccountStore } from "../auth/account-storage";
+import { accountStorage } from "../auth/account-storage";
 import { ownPropertyQuery } from "./hosting.actions";
 
 export type ListingValues = z.input<typeof listingForm>;
 
 export interface OpenListing {
-  /** The property's id, or "new" until the server knows it. */
-  slot: string;
   id: string;
+  /** Where the phone keeps what is typed until the server has it, so a killed app or a lost network loses nothing. */
+  slot: string;
+  isVerified: boolean;
   values: ListingValues;
 }
 
-/** What is typed stays on the phone until the server has it, so a killed app or a lost network loses nothing. */
-const unsent = createAccountStore<Record<string, OpenListing | undefined>>(
-  "listing-drafts",
-  {},
-);
+const slotOf = (id = "new"): string => `listing-draft.${id}`;
 
-const forget = (slot: string): void => unsent.setState({ [slot]: undefined });
+async function readTyped(
+  slot: string,
+): Promise<Pick<OpenListing, "id" | "values"> | null> {
+  return JSON.parse((await accountStorage.getItem(slot)) ?? "null");
+}
 
 function valuesOf(property: OwnProperty | undefined): ListingValues {
   if (!property) return listingDraft.parse({ title: "", city: ABIDJAN });
@@ -45,54 +47,64 @@ function valuesOf(property: OwnProperty | undefined): ListingValues {
   );
 }
 
-export function openListing(property: OwnProperty | undefined): OpenListing {
-  const slot = property?.id ?? "new";
-  return (
-    unsent.getState()[slot] ?? {
-      slot,
-      id: property?.id ?? randomUuid(),
-      values: valuesOf(property),
-    }
-  );
+/** With no id, a new property. */
+export function openListingQuery(id: string | undefined): Read<OpenListing> {
+  const slot = slotOf(id);
+  return {
+    queryKey: [slot],
+    async queryFn() {
+      const typed = await readTyped(slot);
+      const property = id ? await ownPropertyQuery(id).queryFn() : undefined;
+      return {
+        id: id ?? randomUuid(),
+        slot,
+        isVerified: property?.status === "verified",
+        values: valuesOf(property),
+        ...typed,
+      };
+    },
+  };
 }
 
-export function keepTyped(listing: OpenListing, values: ListingValues): void {
+export function keepTyped(
+  { id, slot }: OpenListing,
+  values: ListingValues,
+): Promise<void> {
   const media = values.media.filter(({ type, url }) => isMediaUrl(type, url));
-  unsent.setState({
-    [listing.slot]: { ...listing, values: { ...values, media } },
-  });
-}
-
-function showSaved(property: OwnProperty): void {
-  queryClient.setQueryData(ownPropertyQuery(property.id).queryKey, property);
-}
-
-export async function sendDraft(slot: string): Promise<void> {
-  const listing = unsent.getState()[slot];
-  if (!listing) return;
-  const { id, values } = listing;
-  showSaved(
-    await callApi(propertyEndpoints.saveDraft, {
-      ...values,
-      id,
-      nightlyXof: String(values.nightlyXof),
-      tourUrl: values.tourUrl ?? "",
-    }),
+  return accountStorage.setItem(
+    slot,
+    JSON.stringify({ id, values: { ...values, media } }),
   );
-  if (unsent.getState()[slot] === listing) forget(slot);
+}
+
+export async function sendDraft({ slot }: OpenListing): Promise<void> {
+  const typed = await readTyped(slot);
+  if (!typed) return;
+  const { id, values } = typed;
+  await callApi(propertyEndpoints.saveDraft, {
+    ...values,
+    id,
+    nightlyXof: String(values.nightlyXof),
+    tourUrl: values.tourUrl ?? "",
+  });
+  // The host may have reopened the form and typed more meanwhile.
+  if ((await accountStorage.getItem(slot)) === JSON.stringify(typed))
+    await accountStorage.removeItem(slot);
   await refreshQueries();
 }
 
-export async function submitListing({
-  slot,
-  id,
-  values,
-}: OpenListing): Promise<void> {
-  showSaved(await callApi(propertyEndpoints.submit, { ...values, id }));
-  forget(slot);
+export async function submitListing(
+  { id, slot }: OpenListing,
+  values: ListingValues,
+): Promise<void> {
+  queryClient.setQueryData(
+    ownPropertyQuery(id).queryKey,
+    await callApi(propertyEndpoints.submit, { ...values, id }),
+  );
+  await accountStorage.removeItem(slot);
 }
 
 export async function discardDraft(id: string): Promise<void> {
   await callApi(propertyEndpoints.discardDraft, { id });
-  forget(id);
+  await accountStorage.removeItem(slotOf(id));
 }

@@ -28,9 +28,9 @@ export function DrawnMap({
   const centredOn = ({ lat, lng }: Pin, boxWidth: number): ViewStyle => ({
     position: "absolute",
     left: (lng - west) / degreesPerPoint - boxWidth / 2,
-    top: (north - lat) / degreesPerPoint - 22,
+    top: (north - lat) / degreesPerPoint - 14,
     width: boxWidth,
-    height: 44,
+    height: 28,
     alignItems: "center",
     justifyContent: "center",
   });

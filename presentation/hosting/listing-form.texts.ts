@@ -35,7 +35,7 @@ export const listingFormTexts = defineTexts({
     arrivalNotes: "Consignes d’arrivée (facultatif)",
     tourUrl: "Lien de visite virtuelle (facultatif)",
     submit: "Envoyer pour vérification",
-    fixFields: "Corrigez les champs signalés plus haut.",
+    fixFields: "Corrigez les champs signalés.",
   },
   en: {
     newTitle: "New property",
@@ -69,6 +69,6 @@ export const listingFormTexts = defineTexts({
     arrivalNotes: "Arrival notes (optional)",
     tourUrl: "Virtual tour link (optional)",
     submit: "Submit for verification",
-    fixFields: "Correct the fields marked above.",
+    fixFields: "Correct the marked fields.",
   },
 });

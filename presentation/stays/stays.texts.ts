@@ -20,6 +20,7 @@ export const searchTexts = defineTexts({
     emptyDetail: (city: string) =>
       `Rien n’est libre à ${city}. Essayez d’autres dates ou une autre ville.`,
     emptyNearby: `Rien n’est libre à moins de ${NEARBY_KM} km de vous. Cherchez par ville.`,
+    emptyFiltered: "Aucun logement libre ne correspond à vos filtres.",
     changeDates: "Changer les dates",
     perNight: (price: string) => `${price} / nuit`,
     totalFor: (nights: string) => `pour ${nights}, frais inclus`,
@@ -45,6 +46,7 @@ export const searchTexts = defineTexts({
     emptyDetail: (city) =>
       `Nothing is free in ${city}. Try other dates or another city.`,
     emptyNearby: `Nothing is free within ${NEARBY_KM} km of you. Search by city.`,
+    emptyFiltered: "No free home matches your filters.",
     changeDates: "Change the dates",
     perNight: (price) => `${price} / night`,
     totalFor: (nights) => `for ${nights}, fee included`,
@@ -56,7 +58,6 @@ export const searchTexts = defineTexts({
 
 export const datesTexts = defineTexts({
   fr: {
-    dates: "Dates",
     guests: "Voyageurs",
     chooseCheckIn: "Quand arrivez-vous ?",
     chooseCheckOut: "Quand repartez-vous ?",
@@ -65,7 +66,6 @@ export const datesTexts = defineTexts({
     weekdays: ["L", "M", "M", "J", "V", "S", "D"],
   },
   en: {
-    dates: "Dates",
     guests: "Guests",
     chooseCheckIn: "When do you arrive?",
     chooseCheckOut: "When do you leave?",
@@ -88,7 +88,8 @@ export const listingTexts = defineTexts({
     yourStay: "Votre séjour",
     total: "Total",
     location: "Quartier",
-    addressLater: "L’adresse exacte vous est donnée après le paiement.",
+    addressLater:
+      "L’emplacement est approximatif. L’adresse exacte vous est donnée après le paiement.",
     rules: "Règlement intérieur",
     hours: (checkIn: string, checkOut: string) =>
       `Arrivée dès ${checkIn}, départ avant ${checkOut}`,
@@ -98,7 +99,7 @@ export const listingTexts = defineTexts({
     chooseDates: "Choisir les dates",
   },
   en: {
-    title: "Home",
+    title: "Property",
     upTo: (guests) => `up to ${guests}`,
     visitedOn: (day) => `Visited on ${day}`,
     visitedDetail: "The Somogo team has seen this home and checked its photos.",
@@ -109,7 +110,8 @@ export const listingTexts = defineTexts({
     yourStay: "Your stay",
     total: "Total",
     location: "Neighbourhood",
-    addressLater: "You get the exact address once you have paid.",
+    addressLater:
+      "The location is approximate. You get the exact address once you have paid.",
     rules: "House rules",
     hours: (checkIn, checkOut) =>
       `Check-in from ${checkIn}, check-out by ${checkOut}`,

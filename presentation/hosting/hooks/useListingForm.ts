@@ -1,13 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import {
-  listingForm,
-  type Listing,
-  type OwnProperty,
-} from "@/contract/api/properties.contract";
+import { listingForm, type Listing } from "@/contract/api/properties.contract";
 import {
   keepTyped,
-  openListing,
   sendDraft,
   type ListingValues,
   type OpenListing,
@@ -17,11 +12,7 @@ import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 export type ListingFormState = UseFormReturn<ListingValues, unknown, Listing>;
 
 /** Each change is kept on the phone, and leaving the form sends it to the server as a draft. */
-export function useListingForm(property: OwnProperty | undefined): {
-  form: ListingFormState;
-  listing: OpenListing;
-} {
-  const [listing] = useState(() => openListing(property));
+export function useListingForm(listing: OpenListing): ListingFormState {
   const form = useSchemaForm(listingForm, listing.values);
   const { subscribe } = form;
 
@@ -33,9 +24,9 @@ export function useListingForm(property: OwnProperty | undefined): {
     return () => {
       unsubscribe();
       // If this fails, the phone's copy is there when the form next opens.
-      sendDraft(listing.slot).catch(() => null);
+      sendDraft(listing).catch(() => null);
     };
   }, [subscribe, listing]);
 
-  return { form, listing };
+  return form;
 }

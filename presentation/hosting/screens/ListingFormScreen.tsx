@@ -4,11 +4,13 @@ import { Controller } from "react-hook-form";
 import {
   MAX_GUESTS,
   MAX_PROPERTY_MEDIA,
-  type OwnProperty,
 } from "@/contract/api/properties.contract";
 import { propertyRoute } from "@/contract/rules/stay-routes";
-import { ownPropertyQuery } from "@/core/hosting/hosting.actions";
-import { submitListing } from "@/core/hosting/listing-drafts";
+import {
+  openListingQuery,
+  submitListing,
+  type OpenListing,
+} from "@/core/hosting/listing-drafts";
 import { Notice } from "@/presentation/components/feedback/Notice";
 import { StepperRow } from "@/presentation/components/forms/Stepper";
 import { TextField } from "@/presentation/components/forms/TextField";
@@ -28,30 +30,28 @@ import { useListingForm } from "../hooks/useListingForm";
 import { hostingTexts } from "../hosting.texts";
 import { listingFormTexts } from "../listing-form.texts";
 
-export function ListingFormScreen({
-  property,
+function ListingEditor({
+  title,
+  listing,
 }: {
-  property?: OwnProperty;
+  title: string;
+  listing: OpenListing;
 }): ReactNode {
   const t = useTexts(listingFormTexts);
-  const { edit } = useTexts(hostingTexts);
   const { rules } = useTexts(listingTexts);
-  const { form, listing } = useListingForm(property);
+  const form = useListingForm(listing);
   const {
     control,
     formState: { errors, isSubmitted },
   } = form;
-  const submit = useWrite(
-    () => submitListing({ ...listing, values: form.getValues() }),
-    {
-      form,
-      onSuccess: () => router.dismissTo(propertyRoute(listing.id)),
-    },
-  );
+  const submit = useWrite(() => submitListing(listing, form.getValues()), {
+    form,
+    onSuccess: () => router.dismissTo(propertyRoute(listing.id)),
+  });
 
   return (
     <Screen
-      title={property ? edit : t.newTitle}
+      title={title}
       footer={
         <>
           {isSubmitted && Object.keys(errors).length > 0 && (
@@ -68,7 +68,7 @@ export function ListingFormScreen({
         </>
       }
     >
-      {property?.status === "verified" ? (
+      {listing.isVerified ? (
         <Notice tone="waiting" text={t.leavesSearch} />
       ) : (
         <Notice text={t.draftKept} />
@@ -139,13 +139,21 @@ export function ListingFormScreen({
   );
 }
 
-export function EditListingScreen({ id }: { id: string }): ReactNode {
+/** Read when the screen opens and never again, as the form then holds the newest values. */
+const ONCE = {
+  staleTime: "static",
+  gcTime: 0,
+  subscribed: true,
+  networkMode: "offlineFirst",
+} as const;
+
+export function ListingFormScreen({ id }: { id?: string }): ReactNode {
+  const { newTitle } = useTexts(listingFormTexts);
+  const { edit } = useTexts(hostingTexts);
+  const title = id ? edit : newTitle;
   return (
-    <QueryScreen
-      title={useTexts(hostingTexts).edit}
-      query={useRead(ownPropertyQuery(id))}
-    >
-      {(property) => <ListingFormScreen property={property} />}
+    <QueryScreen title={title} query={useRead(openListingQuery(id), ONCE)}>
+      {(listing) => <ListingEditor title={title} listing={listing} />}
     </QueryScreen>
   );
 }

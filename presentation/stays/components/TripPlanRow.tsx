@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { countNights } from "@/contract/rules/nights";
-import { describeDates, stayWords } from "@/contract/rules/stay-words";
+import {
+  describeDates,
+  describeParty,
+  stayWords,
+} from "@/contract/rules/stay-words";
 import type { TripPlan } from "@/core/stays/search-criteria";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
@@ -25,13 +28,14 @@ export function TripPlanRow({
 }: Props): ReactNode {
   const t = useTexts(datesTexts);
   const words = useTexts(stayWords);
-  const dates = describeDates(plan, useLanguage(), "dayMonth");
-  const counts = `${words.nightCount(countNights(plan))} · ${words.guestCount(plan.guests)}`;
+  const language = useLanguage();
+  const dates = describeDates(plan, language, "dayMonth");
+  const counts = describeParty(plan, language);
   return (
     <Card className="flex-row items-center pr-2">
       <Pressable
         role="button"
-        aria-label={`${t.dates}, ${dates}, ${counts}`}
+        aria-label={`${words.dates}, ${dates}, ${counts}`}
         onPress={() => onPressDates()}
         className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-70"
       >

@@ -86,10 +86,11 @@ export function StaySearchScreen({
     icon: "bed-outline",
     title: t.empty,
     detail: destination.near ? t.emptyNearby : t.emptyDetail(destination.city),
-    action:
-      countFilters(filters) > 0
-        ? { label: t.clearFilters, onPress: () => setFilters(NO_FILTERS) }
-        : { label: t.changeDates, onPress: () => setSheet("dates") },
+    action: { label: t.changeDates, onPress: () => setSheet("dates") },
+    ...(countFilters(filters) > 0 && {
+      detail: t.emptyFiltered,
+      action: { label: t.clearFilters, onPress: () => setFilters(NO_FILTERS) },
+    }),
   };
 
   return (

@@ -5,14 +5,13 @@ import type {
 } from "@/contract/api/stays.contract";
 import { inEachLanguage, type Localized } from "@/contract/language";
 import { formatXof } from "@/contract/rules/money";
-import { countNights } from "@/contract/rules/nights";
 import type { StayPrice } from "@/contract/rules/stay-price";
 import {
   describeCancellation,
   describeDates,
+  describeParty,
   stayWords,
 } from "@/contract/rules/stay-words";
-import { formatPlace } from "@/contract/rules/towns";
 import type { Notice } from "../notifications/notifications.queries";
 import type { Announcement } from "../purchases/purchases.texts";
 import type { Offer } from "./stays.queries";
@@ -23,13 +22,14 @@ export function describeStay(
 ): Localized<PurchaseDescription> {
   return inEachLanguage((language) => {
     const t = stayWords[language];
+    const dates = describeDates(booking, language);
     return {
       title: booking.title,
-      detail: describeDates(booking, language),
+      detail: dates,
       lines: [
-        { label: formatPlace(booking), value: t.guestCount(booking.guests) },
+        { label: t.dates, value: dates },
         {
-          label: t.nightCount(countNights(booking)),
+          label: describeParty(booking, language),
           value: formatXof(booking.subtotal, language),
         },
         { label: t.fee, value: formatXof(booking.fee, language) },

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { EditListingScreen } from "@/presentation/hosting/screens/ListingFormScreen";
+import { ListingFormScreen } from "@/presentation/hosting/screens/ListingFormScreen";
 
 export default function EditListingRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditListingScreen id={id} />;
+  return <ListingFormScreen id={id} />;
 }
