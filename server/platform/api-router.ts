@@ -90,17 +90,25 @@ export function createApiRouter(
   platform: Platform,
   authenticate: Authenticate,
   routes: Route[],
-): Router {
-  const router = express.Router();
+): RequestHandler {
   const readJson = express.json({ limit: `${MAX_JSON_KB}kb` });
   const compress = compression();
+  // A router tries its routes one by one, so each first segment gets a short one of its own.
+  const routers = new Map<string | undefined, Router>();
+  const sectionOf = (path: string): string | undefined => path.split("/", 2)[1];
   for (const route of routes) {
     const { method, path } = route.endpoint;
+    const router = routers.get(sectionOf(path)) ?? express.Router();
+    routers.set(sectionOf(path), router);
     router[method.toLowerCase() as Lowercase<typeof method>](
       path,
       method === "GET" ? compress : readJson,
       serve(platform, authenticate, route),
     );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(sectionOf(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

@@ -37,11 +37,26 @@ export class Transaction extends Connection {
   private readonly followUps: (() => void)[] = [];
 
   constructor(
-    client: pg.PoolClient,
+    protected override readonly client: pg.PoolClient,
     /** One reading of the clock for all that the transaction writes. */
     readonly now: Date,
   ) {
     super(client);
+  }
+
+  /** Statements issued together leave in one packet: socket writes are the largest cost of a checkout. */
+  private gather(): pg.PoolClient {
+    const { stream } = this.client.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    return this.client;
+  }
+
+  protected override send(statement: Statement): Promise<pg.QueryArrayResult> {
+    this.gather();
+    return super.send(statement);
   }
 
   /** Sends a write without waiting for its reply. If it fails, so does the transaction. */
@@ -63,7 +78,7 @@ export class Transaction extends Connection {
   ): Promise<Result> {
     let result: Result;
     try {
-      this.track(this.client.query("begin"));
+      this.track(this.gather().query("begin"));
       result = await work(this);
       const { command } = await this.client.query("commit");
       if (command !== "COMMIT")

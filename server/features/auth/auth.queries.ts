@@ -1,6 +1,7 @@
 import type { Role } from "@/contract/api/users.contract";
 import type { Connection, Transaction } from "@/server/platform/database";
 import type { Caller } from "@/server/platform/route";
+import type { Numbered } from "@/server/platform/shared-read";
 import { sql } from "@/server/platform/sql";
 import { identifierColumn } from "../users/users.queries";
 
@@ -95,14 +96,14 @@ export function rotateSession(
     returning sessions.id, user_id, generation, role`);
 }
 
-export function findCaller(
+export function findCallers(
   connection: Connection,
-  sessionId: string,
-): Promise<Caller | undefined> {
-  return connection.first(sql`
-    select users.id, sessions.id as session_id, role, language
-    from sessions join users on users.id = user_id
-    where sessions.id = ${sessionId} and ${accountIsActive}`);
+  sessionIds: string[],
+): Promise<Numbered<Caller>[]> {
+  return connection.rows(sql`
+    select * from unnest(${sessionIds}::uuid[]) with ordinality wanted (session_id), lateral (
+      select users.id, role, language from sessions join users on users.id = user_id
+      where sessions.id = session_id and ${accountIsActive} limit 1) caller`);
 }
 
 export function deleteSession(

@@ -10,11 +10,12 @@ import type { Transaction } from "@/server/platform/database";
 import { deriveKey } from "@/server/platform/keys";
 import type { Platform } from "@/server/platform/platform.interface";
 import { unauthorized } from "@/server/platform/refusal";
+import { shareLookups } from "@/server/platform/shared-read";
 import { findOrCreateUser } from "../users/users.queries";
 import {
   deleteSession,
   deleteSignIns,
-  findCaller,
+  findCallers,
   insertSession,
   rememberDevice,
   rotateSession,
@@ -58,6 +59,9 @@ export function createSessions({
 }: Platform): Sessions {
   const accessKey = deriveKey(settings.sessionSecret, "access token");
   const refreshKey = deriveKey(settings.sessionSecret, "refresh token");
+  const findCaller = shareLookups((sessionIds: string[]) =>
+    findCallers(db, sessionIds),
+  );
 
   function issueTokens({ id, userId, generation, role }: Session): Tokens {
     const iat = getUnixTime(clock.now());
@@ -129,7 +133,6 @@ export function createSessions({
 
     async authenticate(accessToken) {
       const caller = await findCaller(
-        db,
         readClaims<AccessClaims>(accessToken, accessKey).sid,
       );
       if (!caller) throw unauthorized();

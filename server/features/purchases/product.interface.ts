@@ -1,7 +1,7 @@
 import type { PurchaseDescription } from "@/contract/api/purchases.contract";
 import type { Localized } from "@/contract/language";
 import type { Transaction } from "@/server/platform/database";
-import type { PurchaseRow } from "./purchases.queries";
+import type { NewPurchase, PurchaseRow } from "./purchases.queries";
 
 type Step = (tx: Transaction, purchase: PurchaseRow) => Promise<unknown> | void;
 
@@ -13,10 +13,7 @@ export interface Reservation {
   /** Stays out of the history and the inbox until it is paid. */
   quiet?: boolean;
   /** Stores the product's record under the purchase's id, and takes its stock or nights. */
-  hold(
-    tx: Transaction,
-    purchase: { id: string; userId: string },
-  ): Promise<unknown> | void;
+  hold(tx: Transaction, purchase: NewPurchase): Promise<unknown> | void;
   /** Runs after the hold is rolled back, and may throw a refusal in place of a constraint's error. */
   explain?(error: unknown): Promise<void>;
 }

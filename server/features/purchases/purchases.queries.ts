@@ -12,6 +12,7 @@ import type { Page, PageQuery } from "@/contract/page";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import type { RequestKey } from "@/server/platform/route";
+import type { Numbered } from "@/server/platform/shared-read";
 import { sql } from "@/server/platform/sql";
 
 export interface PurchaseRow extends Omit<Purchase, "description"> {
@@ -69,14 +70,21 @@ export function findPurchase(
   return connection.first(sql`${selectPurchases} where id = ${id}`);
 }
 
-export function findPurchaseByKey(
+/** An idempotency key means something only to the user who sent it. */
+export interface OwnedKey {
+  userId: string;
+  key: string;
+}
+
+export function findPurchasesByKey(
   connection: Connection,
-  userId: string,
-  key: string,
-): Promise<{ id: string; requestHash: string } | undefined> {
-  return connection.first(
-    sql`select id, request_hash from purchases where user_id = ${userId} and request_key = ${key}`,
-  );
+  keys: OwnedKey[],
+): Promise<Numbered<{ id: string; requestHash: string }>[]> {
+  return connection.rows(sql`
+    select ordinality, purchase.*
+    from unnest(${keys.map(({ userId }) => userId)}::uuid[], ${keys.map(({ key }) => key)}::text[])
+      with ordinality wanted (user_id, key),
+    lateral (select id, request_hash from purchases where user_id = wanted.user_id and request_key = key limit 1) purchase`);
 }
 
 /** Every change to a purchase, its payments or what it holds takes this lock first. */

@@ -23,6 +23,7 @@ import {
   ownedBy,
 } from "@/server/platform/refusal";
 import type { RequestKey } from "@/server/platform/route";
+import { shareLookups } from "@/server/platform/shared-read";
 import { BALANCE_CONSTRAINT } from "../ledger/ledger.queries";
 import type {
   OpenedCheckout,
@@ -40,10 +41,11 @@ import type { Reservation } from "./product.interface";
 import {
   attachPayment,
   findPurchase,
-  findPurchaseByKey,
+  findPurchasesByKey,
   insertPurchase,
   lockPurchase,
   repricePurchase,
+  type OwnedKey,
   type PurchaseRow,
 } from "./purchases.queries";
 import {
@@ -71,16 +73,11 @@ export interface PaymentRequest {
 
 /** Gives what an earlier request with the buyer's key created. */
 async function findReplay<Row extends { requestHash: string }>(
-  connection: Connection,
   { user, requestKey }: Buyer,
-  find: (
-    connection: Connection,
-    userId: string,
-    key: string,
-  ) => Promise<Row | undefined>,
+  find: (owned: OwnedKey) => Promise<Row | undefined>,
 ): Promise<Row | undefined> {
   const earlier =
-    requestKey && (await find(connection, user.id, requestKey.key));
+    requestKey && (await find({ userId: user.id, key: requestKey.key }));
   if (earlier && earlier.requestHash !== requestKey.hash) throw keyReused();
   return earlier;
 }
@@ -90,6 +87,10 @@ const holdFrom = (now: Date): string =>
 
 /** The two steps that a buyer takes: reserving, then paying. */
 export class Purchases extends LifeCycle {
+  private readonly findByKey = shareLookups((keys: OwnedKey[]) =>
+    findPurchasesByKey(this.platform.db, keys),
+  );
+
   constructor(
     platform: Platform,
     private readonly providers: PaymentProviders,
@@ -105,7 +106,7 @@ export class Purchases extends LifeCycle {
   ): Promise<string> {
     const { db } = this.platform;
     available(this.productFor(purpose));
-    const earlier = await findReplay(db, buyer, findPurchaseByKey);
+    const earlier = await findReplay(buyer, this.findByKey);
     if (earlier) return earlier.id;
 
     try {
@@ -116,35 +117,30 @@ export class Purchases extends LifeCycle {
         hold,
         explain,
       } = await price();
-      const purchase = {
-        id: randomUUID(),
-        userId: buyer.user.id,
-        purpose,
-        amount,
-        description,
-        quiet,
-      };
+      const id = randomUUID();
       await db
         .transaction((tx) => {
-          insertPurchase(
-            tx,
-            {
-              ...purchase,
-              deadline: holdFrom(tx.now),
-              createdAt: tx.now.toISOString(),
-            },
-            buyer.requestKey,
-          );
+          const purchase = {
+            id,
+            userId: buyer.user.id,
+            purpose,
+            amount,
+            description,
+            quiet,
+            deadline: holdFrom(tx.now),
+            createdAt: tx.now.toISOString(),
+          };
+          insertPurchase(tx, purchase, buyer.requestKey);
           return hold(tx, purchase);
         })
         .catch(async (error: unknown) => {
           await explain?.(error);
           throw error;
         });
-      return purchase.id;
+      return id;
     } catch (error) {
       // A twin request may have won meanwhile, and taken the key or the last unit.
-      const twin = await findReplay(db, buyer, findPurchaseByKey);
+      const twin = await findReplay(buyer, this.findByKey);
       if (twin) return twin.id;
       throw error;
     }
@@ -213,7 +209,12 @@ export class Purchases extends LifeCycle {
     request: PaymentRequest,
     purchase: PurchaseRow,
   ): Promise<Payment | undefined> {
-    const earlier = await findReplay(connection, buyer, findPaymentByKey);
+    // With no payment yet there is nothing to replay, and a key used elsewhere fails on its index.
+    const earlier =
+      purchase.paymentId &&
+      (await findReplay(buyer, ({ userId, key }) =>
+        findPaymentByKey(connection, userId, key),
+      ));
     if (earlier) return earlier;
 
     if (purchase.purpose !== request.purpose) throw notFound();

@@ -4,15 +4,19 @@ import {
   ABIDJAN_DELIVERY_XOF,
   countUnits,
   dropStatus,
-  isSameArticle,
+  type Article,
   MAX_UNITS_PER_DROP,
   subtotalOf,
 } from "@/contract/rules/drops";
 import { violates, type Transaction } from "@/server/platform/database";
 import type { Platform } from "@/server/platform/platform.interface";
 import { found } from "@/server/platform/refusal";
+import { shareLookups } from "@/server/platform/shared-read";
 import type { Reservation } from "../purchases/product.interface";
-import { lockOtherUnpaid } from "../purchases/purchases.queries";
+import {
+  lockOtherUnpaid,
+  type NewPurchase,
+} from "../purchases/purchases.queries";
 import type { Buyer, Purchases } from "../purchases/purchases.service";
 import {
   countBought,
@@ -33,7 +37,7 @@ import {
   unknownArticle,
 } from "./orders.texts";
 import {
-  listOffers,
+  findOffers,
   lockStock,
   moveStock,
   STOCK_CONSTRAINT,
@@ -80,15 +84,21 @@ export function sellOrders(
   { db, clock }: Platform,
   purchases: Purchases,
 ): PlaceOrder {
+  const findOffer = shareLookups((wanted: (Article & { userId: string })[]) =>
+    findOffers(db, wanted),
+  );
+
   /** Takes no lock, so once a size is gone the rest of the crowd is answered without queueing for it. */
   async function checkOffers(
     userId: string,
     items: Cart["items"],
   ): Promise<WantedOffer[]> {
-    const offers = await listOffers(db, userId, items);
+    const offers = await Promise.all(
+      items.map((item) => findOffer({ ...item, userId })),
+    );
     const wanted = new Map<number, WantedOffer>();
     items.forEach((item, index) => {
-      const offer = offers.find((candidate) => isSameArticle(candidate, item));
+      const offer = offers[index];
       if (!offer) throw unknownArticle(index, item.size);
       const status = dropStatus(offer, clock.now());
       if (status === "upcoming") throw notOpenYet(index, offer);
@@ -110,16 +120,16 @@ export function sellOrders(
   /** A refusal rolls everything back, so the order being replaced keeps its hold. */
   async function hold(
     tx: Transaction,
-    purchase: { id: string; userId: string },
+    purchase: NewPurchase,
     wanted: WantedOffer[],
     order: NewOrder,
-  ): Promise<void> {
+  ): Promise<Order> {
     const [replaced, bought] = await Promise.all([
       lockOtherUnpaid(tx, purchase, "order"),
       countBought(tx, purchase.userId),
     ]);
     checkDropLimit(wanted, bought);
-    insertOrder(tx, purchase, order);
+    const placed = insertOrder(tx, purchase, order);
     for (const unpaid of replaced) {
       lockStock(tx, [
         ...wanted,
@@ -129,9 +139,14 @@ export function sellOrders(
     }
     // Last, and sent with the commit: the row that everyone wants is never locked across a round trip.
     moveStock(tx, "take", wanted);
+    return placed;
   }
 
-  async function price(userId: string, cart: Cart): Promise<Reservation> {
+  async function price(
+    userId: string,
+    cart: Cart,
+    onHeld?: (order: Order) => void,
+  ): Promise<Reservation> {
     const deliveryFee = await feeFor(cart);
     const wanted = await checkOffers(userId, cart.items);
     const order = {
@@ -143,7 +158,7 @@ export function sellOrders(
     return {
       amount: subtotalOf(wanted) + deliveryFee,
       description: describeOrder(order),
-      hold: (tx, purchase) => hold(tx, purchase, wanted, order),
+      hold: (tx, purchase) => hold(tx, purchase, wanted, order).then(onHeld),
       async explain(error) {
         if (!violates(error, STOCK_CONSTRAINT)) return;
         await checkOffers(userId, cart.items);
@@ -164,9 +179,11 @@ export function sellOrders(
   });
 
   return async (buyer, request) => {
+    let held: Order | undefined;
     const id = await purchases.reserve(buyer, "order", () =>
-      price(buyer.user.id, request),
+      price(buyer.user.id, request, (order) => (held = order)),
     );
-    return found(await findOrder(db, id));
+    // Only a repeated request needs its order read back.
+    return held?.id === id ? held : found(await findOrder(db, id));
   };
 }

@@ -7,6 +7,7 @@ import type { Page, PageQuery } from "@/contract/page";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql, type Statement } from "@/server/platform/sql";
+import type { NewPurchase } from "../purchases/purchases.queries";
 
 export interface OrderLine extends OrderItem {
   stockId: number;
@@ -47,13 +48,31 @@ const AT_STEP: Record<ShippingStatus, Statement> = {
 
 export function insertOrder(
   tx: Transaction,
-  { id, userId }: { id: string; userId: string },
+  { id, userId, amount, deadline, createdAt }: NewPurchase,
   order: NewOrder,
-): void {
+): Order {
   const items = order.items.map(({ image, ...kept }) => kept);
   tx.queue(sql`
     insert into orders (id, user_id, items, zone, address, delivery_fee)
     values (${id}, ${userId}, ${JSON.stringify(items)}, ${order.zone}, ${order.address}, ${order.deliveryFee})`);
+  return {
+    ...order,
+    id,
+    userId,
+    deadline,
+    createdAt,
+    total: amount,
+    status: "pending_payment",
+    endReason: null,
+    paymentId: null,
+    receiptNo: null,
+    tracking: null,
+    paidAt: null,
+    shippedAt: null,
+    deliveredAt: null,
+    cancelledAt: null,
+    refundedAt: null,
+  };
 }
 
 export function findOrder(

@@ -1,6 +1,7 @@
 import type { ProductForm } from "@/contract/api/drop-editor.contract";
 import type { Article, DropDates } from "@/contract/rules/drops";
 import type { Connection, Transaction } from "@/server/platform/database";
+import type { Numbered } from "@/server/platform/shared-read";
 import { sql } from "@/server/platform/sql";
 
 // Whatever locks several stock rows does so in the order of their ids, so nothing deadlocks.
@@ -24,24 +25,26 @@ export interface StockMove {
   qty: number;
 }
 
-/** Gives at least these articles, except those of a hidden drop. */
-export function listOffers(
+/** Gives nothing for an article of a hidden drop. */
+export function findOffers(
   connection: Connection,
-  userId: string,
-  articles: Article[],
-): Promise<Offer[]> {
+  wanted: (Article & { userId: string })[],
+): Promise<Numbered<Offer>[]> {
   return connection.rows(sql`
-    select stock.id as stock_id, product_id, size, drop_id, title as drop_title, starts_at, ends_at, name,
-      images[1] as image, price_xof as unit_price, listed and not removed as is_listed,
-      supply - taken + coalesce((
-        select (item ->> 'qty')::integer
-        from (select id, items from orders where user_id = ${userId} order by seq desc limit 1) latest,
-          jsonb_array_elements(items) item
-        where (item ->> 'stockId')::bigint = stock.id
-          and (select state from purchases where id = latest.id) = 'awaiting_payment'), 0) as available
-    from stock join products on products.id = product_id join drops on drops.id = drop_id
-    where product_id = any(${articles.map(({ productId }) => productId)})
-      and size = any(${articles.map(({ size }) => size)}) and state = 'published'`);
+    select ordinality, offer.*
+    from unnest(${wanted.map(({ userId }) => userId)}::uuid[], ${wanted.map(({ productId }) => productId)}::uuid[],
+      ${wanted.map(({ size }) => size)}::text[]) with ordinality wanted (user_id, product_id, size),
+    lateral (
+      select stock.id as stock_id, product_id, size, drop_id, title as drop_title, starts_at, ends_at, name,
+        images[1] as image, price_xof as unit_price, listed and not removed as is_listed,
+        supply - taken + coalesce((
+          select (item ->> 'qty')::integer
+          from (select id, items from orders where user_id = wanted.user_id order by seq desc limit 1) latest,
+            jsonb_array_elements(items) item
+          where (item ->> 'stockId')::bigint = stock.id
+            and (select state from purchases where id = latest.id) = 'awaiting_payment'), 0) as available
+      from stock join products on products.id = product_id join drops on drops.id = drop_id
+      where product_id = wanted.product_id and size = wanted.size and state = 'published' limit 1) offer`);
 }
 
 /** Taking more than is left fails the transaction on `STOCK_CONSTRAINT`. */
