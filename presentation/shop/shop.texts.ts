@@ -15,7 +15,8 @@ export const shopTexts = defineTexts({
     remindMe: "Me prévenir",
     reminded: "Rappel activé",
     soldOut: "Épuisé",
-    unitsLeft: (count: number) => `Plus que ${count}`,
+    unitsLeft: (count: number) =>
+      count === 1 ? "Dernière pièce" : `Plus que ${count}`,
     oneSize: "Taille unique",
     size: "Taille",
     sizeNamed: (size: string) => `Taille ${size}`,
@@ -46,7 +47,7 @@ export const shopTexts = defineTexts({
     remindMe: "Remind me",
     reminded: "Reminder on",
     soldOut: "Sold out",
-    unitsLeft: (count) => `Only ${count} left`,
+    unitsLeft: (count) => (count === 1 ? "Last one" : `Only ${count} left`),
     oneSize: "One size",
     size: "Size",
     sizeNamed: (size) => `Size ${size}`,

@@ -5,19 +5,17 @@ import { useTexts } from "../../hooks/useTexts";
 import { useWrite } from "../../hooks/useWrite";
 import { Button } from "../Button";
 import { commonTexts } from "../common.texts";
-import { Notice } from "../feedback/Notice";
+import { FormProblems } from "../forms/FormProblems";
 import { WriteButton } from "../WriteButton";
 import { Sheet } from "./Sheet";
 
 const texts = defineTexts({
   fr: {
-    checkFields: "Vérifiez les champs en rouge.",
     discardTitle: "Abandonner vos modifications ?",
     keep: "Reprendre la saisie",
     discard: "Abandonner",
   },
   en: {
-    checkFields: "Check the fields in red.",
     discardTitle: "Discard your changes?",
     keep: "Keep editing",
     discard: "Discard",
@@ -63,10 +61,7 @@ export function FormSheet<Values extends FieldValues, Output, Saved>({
       onClose={isDirty ? () => setIsLeaving(true) : onClose}
       footer={
         <>
-          {/* The field at fault may be scrolled out of sight. */}
-          {Object.keys(errors).length > 0 && (
-            <Notice tone="failure" text={t.checkFields} />
-          )}
+          <FormProblems errors={errors} />
           <WriteButton
             write={write}
             label={label ?? common.save}

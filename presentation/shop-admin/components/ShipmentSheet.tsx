@@ -1,5 +1,5 @@
 import { openURL } from "expo-linking";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { shipmentSchema, type Order } from "@/contract/api/orders.contract";
 import {
   cancelOrderAsStaff,
@@ -33,6 +33,7 @@ export function ShipmentSheet({
   const form = useSchemaForm(shipmentSchema, {
     tracking: order.tracking ?? "",
   });
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const { id, status, items, address } = order;
   const frame = { title: order.receiptNo ?? "", onClose };
   const parcel = (
@@ -40,55 +41,69 @@ export function ShipmentSheet({
       {items.map((item) => (
         <ArticleRow key={item.productId + item.size} item={item} />
       ))}
-      {address.phone && <AddressCard destination={order} />}
+      {address.phone && (
+        <>
+          <AddressCard destination={order} />
+          <Button
+            variant="link"
+            icon="call"
+            label={t.call}
+            onPress={() => openURL(`tel:${address.phone}`).catch(() => null)}
+          />
+        </>
+      )}
     </>
   );
 
-  if (status === "delivered") {
+  if (status === "paid" || isCorrecting) {
     return (
-      <Sheet {...frame}>
-        {parcel}
-        <OrderProgress order={order} />
-      </Sheet>
-    );
-  }
-  return (
-    <FormSheet
-      {...frame}
-      form={form}
-      label={status === "paid" ? t.ship : t.correctTracking}
-      save={(values) => shipOrder({ ...values, id })}
-    >
-      {parcel}
-      {address.phone && (
-        <Button
-          variant="link"
-          icon="call"
-          label={t.call}
-          onPress={() => openURL(`tel:${address.phone}`).catch(() => null)}
+      <FormSheet
+        {...frame}
+        form={form}
+        label={isCorrecting ? t.correctTracking : t.ship}
+        save={(values) => shipOrder({ ...values, id })}
+      >
+        {!isCorrecting && parcel}
+        <TextField
+          control={form.control}
+          name="tracking"
+          label={tracking}
+          hint={t.trackingHint}
         />
-      )}
-      {status === "shipped" && (
-        <ConfirmButton
-          variant="light"
-          label={t.deliver}
-          title={t.deliverTitle}
-          detail={t.deliverDetail}
-          action={() => deliverOrder({ id })}
+        <CancelOrderButton
+          order={order}
+          cancel={cancelOrderAsStaff}
           onDone={onClose}
         />
+      </FormSheet>
+    );
+  }
+  const isOnItsWay = status === "shipped";
+  return (
+    <Sheet
+      {...frame}
+      footer={
+        isOnItsWay && (
+          <ConfirmButton
+            variant="primary"
+            label={t.deliver}
+            title={t.deliverTitle}
+            detail={t.deliverDetail}
+            action={() => deliverOrder({ id })}
+            onDone={onClose}
+          />
+        )
+      }
+    >
+      {parcel}
+      <OrderProgress order={order} />
+      {isOnItsWay && (
+        <Button
+          variant="secondary"
+          label={t.correctTracking}
+          onPress={() => setIsCorrecting(true)}
+        />
       )}
-      <TextField
-        control={form.control}
-        name="tracking"
-        label={tracking}
-        hint={t.trackingHint}
-      />
-      <CancelOrderButton
-        order={order}
-        cancel={cancelOrderAsStaff}
-        onDone={onClose}
-      />
-    </FormSheet>
+    </Sheet>
   );
 }

@@ -16,6 +16,7 @@ import { reserveCart, zonesQuery } from "@/core/shop/shop.actions";
 import { HoldCountdown } from "@/presentation/checkout/components/HoldCountdown";
 import { useReserve } from "@/presentation/checkout/hooks/useReserve";
 import { AppText } from "@/presentation/components/AppText";
+import { FormProblems } from "@/presentation/components/forms/FormProblems";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { Section } from "@/presentation/components/layout/Section";
 import { WriteButton } from "@/presentation/components/WriteButton";
@@ -48,7 +49,7 @@ export function CheckoutForm({ lines, user, lastOrder }: Props): ReactNode {
     () => destinationSchema.safeParse(initial).data,
   );
   const form = useSchemaForm(destinationSchema, initial);
-  const { control, subscribe } = form;
+  const { control, subscribe, clearErrors } = form;
   useEffect(
     () =>
       subscribe({
@@ -63,6 +64,8 @@ export function CheckoutForm({ lines, user, lastOrder }: Props): ReactNode {
     control,
     name: ["zone", "address.country"],
   });
+  // The other zone's mistakes go with its fields.
+  useEffect(() => clearErrors(), [zone, clearErrors]);
   const deliveryFee = deliveryFeeFor(
     zone,
     country,
@@ -87,6 +90,7 @@ export function CheckoutForm({ lines, user, lastOrder }: Props): ReactNode {
           {lastOrder?.status === "pending_payment" && (
             <HoldCountdown deadline={lastOrder.deadline} />
           )}
+          <FormProblems errors={form.formState.errors} />
           <WriteButton
             write={reserve}
             label={

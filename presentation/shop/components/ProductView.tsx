@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { ProductPage } from "@/contract/api/drops.contract";
 import type { Shopper } from "@/contract/api/orders.contract";
 import {
@@ -39,6 +39,8 @@ interface Props {
 export function ProductView({ product, shopper, cart }: Props): ReactNode {
   const t = useTexts(shopTexts);
   const language = useLanguage();
+  // The sizes must show without scrolling.
+  const isShortScreen = useWindowDimensions().height < 720;
   const { id, drop, name, description, images, priceXof } = product;
   const sizes = Object.keys(product.stockBySize).sort(compareSizes);
   const [picked, setPicked] = useState(
@@ -85,7 +87,7 @@ export function ProductView({ product, shopper, cart }: Props): ReactNode {
       <MediaCarousel
         media={images.map((url) => ({ type: "photo", url }))}
         label={name}
-        aspectRatio={1}
+        aspectRatio={isShortScreen ? 1.15 : 1}
       />
       <View className="gap-1">
         <AppText role="heading" aria-level={2} variant="title">
