@@ -61,6 +61,7 @@ create table calendar_sources (
   nights datemultirange not null,
   synced_at timestamptz not null,
   failure text,
+  failures_in_a_row integer not null default 0,
   refresh_at timestamptz,
   unique (property_id, name_key)
 );

@@ -126,6 +126,11 @@ test("a link is read every 15 minutes, and a bad download keeps its blocks", asy
     expect((await sync(home)).sources).toMatchObject([{ failure, syncedAt }]);
     expect(await home.takenNights()).toEqual([home.day(11)]);
   }
+  for (let round = 0; round < 2; round++) await server.advance({ minutes: 16 });
+  expect((await home.host.inbox()).map(({ title }) => title)).toEqual([
+    "Synchronisation interrompue",
+    "Logement vérifié",
+  ]);
   feeds.set(url, icsOf());
   const refreshed = await ok(
     home.host.post(

@@ -6,6 +6,7 @@ import { countNights, dayInAbidjan, payoutTime } from "@/contract/rules/nights";
 import { priceStay } from "@/contract/rules/stay-price";
 import { stayWords } from "@/contract/rules/stay-words";
 import { stayBookingQuery } from "@/core/stays/stays.actions";
+import { MessageButton } from "@/presentation/chat/components/MessageButton";
 import { Avatar } from "@/presentation/components/Avatar";
 import { Card } from "@/presentation/components/Card";
 import { FactRows } from "@/presentation/components/FactRows";
@@ -66,6 +67,9 @@ export function HostBookingScreen({ id }: { id: string }): ReactNode {
               title={booking.guestName}
               detail={t.yourGuest}
             />
+          ) : null}
+          {booking.guestName && booking.receiptNo ? (
+            <MessageButton to="guest" about={{ bookingId: id }} />
           ) : null}
           {booking.receiptNo && !booking.refund ? (
             <PayoutBreakdown booking={booking} />

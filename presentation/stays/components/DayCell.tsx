@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import type { Language } from "@/contract/language";
 import { formatDay } from "@/contract/rules/dates";
@@ -50,6 +50,8 @@ export function DayCell({
   onPress,
 }: Props): ReactNode {
   const language = useLanguage();
+  // Every tap redraws some hundred cells, and formatting is slow on a phone.
+  const name = useMemo(() => formatDay(day, language), [day, language]);
   const detail = taken?.name ?? (priceXof && formatXof(priceXof, language));
   const idleColor = taken ? (taken.color ?? "muted") : "main";
   const color = selection ? "main" : idleColor;
@@ -59,7 +61,7 @@ export function DayCell({
     <Pressable
       role="checkbox"
       aria-checked={selection !== undefined}
-      aria-label={[formatDay(day, language), detail].filter(Boolean).join(", ")}
+      aria-label={[name, detail].filter(Boolean).join(", ")}
       disabled={!onPress}
       onPress={() => onPress?.(day)}
       className={`flex-1 active:opacity-70 ${onPress ? "" : "opacity-30"}`}

@@ -39,6 +39,22 @@ export function tooManySources(): Refusal {
   });
 }
 
+export function brokenLinkNotice(
+  title: string,
+  source: string,
+): Notice["text"] {
+  return {
+    fr: {
+      title: "Synchronisation interrompue",
+      body: `${title} · Le calendrier ${source} ne peut plus être lu. Vérifiez son lien.`,
+    },
+    en: {
+      title: "Calendar sync has stopped",
+      body: `${title} · The ${source} calendar can no longer be read. Check its link.`,
+    },
+  };
+}
+
 export function clashNotice(title: string): Notice["text"] {
   return {
     fr: {

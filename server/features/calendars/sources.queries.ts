@@ -62,7 +62,7 @@ export function replaceSource(
     values (${randomUUID()}, ${propertyId}, ${name}, ${sourceKey(name)}, ${url}, ${asMultirange(spans)},
       ${tx.now}, ${url && nextRefresh(tx)})
     on conflict (property_id, name_key) do update set url = excluded.url, nights = excluded.nights,
-      synced_at = excluded.synced_at, refresh_at = excluded.refresh_at, failure = null`);
+      synced_at = excluded.synced_at, refresh_at = excluded.refresh_at, failure = null, failures_in_a_row = 0`);
 }
 
 /** A failure keeps the nights. So does a download whose link was replaced while it ran. */
@@ -70,14 +70,13 @@ export function recordRefresh(
   tx: Transaction,
   { id, url }: LinkedSource,
   reading: CalendarReading,
-): void {
+): Promise<{ failures: number } | undefined> {
   const changes =
     typeof reading === "string"
-      ? sql`failure = ${reading}`
-      : sql`failure = null, nights = ${asMultirange(reading)}, synced_at = ${tx.now}`;
-  tx.queue(
-    sql`update calendar_sources set ${changes} where id = ${id} and url = ${url}`,
-  );
+      ? sql`failure = ${reading}, failures_in_a_row = failures_in_a_row + 1`
+      : sql`failure = null, failures_in_a_row = 0, nights = ${asMultirange(reading)}, synced_at = ${tx.now}`;
+  return tx.first(sql`
+    update calendar_sources set ${changes} where id = ${id} and url = ${url} returning failures_in_a_row as failures`);
 }
 
 export function deleteSource(

@@ -8,10 +8,20 @@ import type { Transaction } from "@/server/platform/database";
 import { tryOutside } from "@/server/platform/outside-call";
 import type { Platform } from "@/server/platform/platform.interface";
 import { found } from "@/server/platform/refusal";
+import type { Notice } from "../notifications/notifications.queries";
 import { notify } from "../notifications/notifications.service";
-import { findProperty, lockProperty } from "../properties/properties.queries";
+import {
+  findProperty,
+  lockProperty,
+  type PropertyRow,
+} from "../properties/properties.queries";
 import type { CalendarDownloader } from "./calendar-downloader.interface";
-import { clashNotice, importRefused, tooManySources } from "./calendars.texts";
+import {
+  brokenLinkNotice,
+  clashNotice,
+  importRefused,
+  tooManySources,
+} from "./calendars.texts";
 import { readCalendar, type CalendarReading } from "./ical";
 import {
   listSources,
@@ -22,19 +32,22 @@ import {
 } from "./sources.queries";
 
 export const EXPORT_PATH = "/calendars";
+/** About an hour: a shorter outage is not worth a notification. */
+const FAILURES_BEFORE_WARNING = 4;
 
 const clashingBookings = (sources: CalendarSource[]): string[] =>
   sources.flatMap(({ clashes }) => clashes.map(({ bookingId }) => bookingId));
 
-function warnOfClash(
+function warnHost(
   platform: Platform,
   tx: Transaction,
-  property: { id: string; hostId: string; title: string },
+  property: { id: string; hostId: string },
+  text: Notice["text"],
 ): void {
   notify(platform, tx, {
     userId: property.hostId,
     topic: "hosting",
-    text: clashNotice(property.title),
+    text,
     route: propertyRoute(property.id, "sync"),
   });
 }
@@ -50,24 +63,29 @@ export async function warnIfClashing(
       booking.id,
     )
   )
-    warnOfClash(platform, tx, { ...booking, id: booking.propertyId });
+    warnHost(
+      platform,
+      tx,
+      { ...booking, id: booking.propertyId },
+      clashNotice(booking.title),
+    );
 }
 
 /** The host hears of each clash once, when it appears. */
 function changeSources(
   platform: Platform,
   propertyId: string,
-  write: (tx: Transaction) => void,
+  write: (tx: Transaction, property: PropertyRow) => Promise<void> | void,
 ): Promise<void> {
   return platform.db.transaction(async (tx) => {
     const property = await lockProperty(tx, propertyId);
     if (!property) return;
     const known = clashingBookings(await listSources(tx, propertyId));
-    write(tx);
+    await write(tx, property);
     const sources = await listSources(tx, propertyId);
     if (sources.length > MAX_CALENDAR_SOURCES) throw tooManySources();
     if (clashingBookings(sources).some((id) => !known.includes(id)))
-      warnOfClash(platform, tx, property);
+      warnHost(platform, tx, property, clashNotice(property.title));
   });
 }
 
@@ -102,9 +120,16 @@ export async function refreshSource(
   source: LinkedSource,
 ): Promise<void> {
   const reading = await downloadCalendar(platform, download, source.url);
-  await changeSources(platform, source.propertyId, (tx) =>
-    recordRefresh(tx, source, reading),
-  );
+  await changeSources(platform, source.propertyId, async (tx, property) => {
+    const refresh = await recordRefresh(tx, source, reading);
+    if (refresh?.failures === FAILURES_BEFORE_WARNING)
+      warnHost(
+        platform,
+        tx,
+        property,
+        brokenLinkNotice(property.title, source.name),
+      );
+  });
 }
 
 export function readSync(
