@@ -130,7 +130,9 @@ export async function startCluster(
       await once(child, "exit");
     },
 
+    /** A process that is starting is spared: without its database, it rightly refuses to start. */
     async cutConnections(name: string) {
+      if (!servingPorts.has(processes.get(name))) return;
       const cut = await db.run(sql`
         select pg_terminate_backend(pid) from pg_stat_activity
         where datname = current_database() and application_name = ${name}`);

@@ -15,7 +15,7 @@ const SETTLING_STEP_MINUTES = 2;
 const STEPS_WITHOUT_PROGRESS = 180;
 
 async function buy(run, index: number) {
-  for (let attempt = 0; attempt < 50; attempt++) {
+  for (let attempt = 0; attempt < 200; attempt++) {
     const id = await tryPurchase(run, diceFor(run.seed, index, attempt), index);
     if (id) return void run.reserved.add(id);
   }

@@ -19,6 +19,8 @@ const MIX = {
   esim: 12,
   flight: 10,
 };
+/** Each drop opens with a rush, so that orders meet on its last units. */
+const RUSH_LENGTH = 16;
 const METHODS = { wave: 35, orange_money: 20, card: 20, balance: 25 };
 
 /** The path and the body that reserve each kind of thing. */
@@ -94,7 +96,8 @@ export async function tryPurchase(
 ) {
   const leaver = people.leavers[index / PURCHASES_PER_LEAVER];
   const buyer = leaver ?? dice.oneOf(people.buyers);
-  const purpose = dice.weighted(MIX);
+  const isRush = index % PURCHASES_PER_DROP < RUSH_LENGTH;
+  const purpose = isRush && dice.percent(80) ? "order" : dice.weighted(MIX);
   const [path, wish] = WISHES[purpose](dice, town, index);
 
   /** Sometimes with a double tap, which reaches both processes at once. */

@@ -89,13 +89,14 @@ export function setTransactionId(
   );
 }
 
+/** A payment that was refunded while its checkout was being read is not watched again. */
 export async function setWatchTime(
   connection: Connection,
   id: string,
   watchAt: Date | null,
 ): Promise<void> {
   await connection.run(
-    sql`update payments set watch_at = ${watchAt} where id = ${id}`,
+    sql`update payments set watch_at = ${watchAt} where id = ${id} and status = 'failed'`,
   );
 }
 
