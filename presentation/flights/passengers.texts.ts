@@ -31,7 +31,7 @@ export const passengerTexts = defineTexts({
       "Ils remplissent le formulaire quand vous réservez un vol. C’est là aussi que vous changez leur passeport.",
     noneSaved: "Aucun voyageur enregistré",
     passport: (ending: string, expiry: string) =>
-      `Passeport •••${ending}, jusqu’au ${expiry}`,
+      `Passeport •••${ending}\nExpire le ${expiry}`,
     remove: (name: string) => `Retirer ${name}`,
     removeTitle: "Retirer ce voyageur ?",
     removeDetail: (name: string) =>
@@ -65,7 +65,7 @@ export const passengerTexts = defineTexts({
     savedHelp:
       "They fill in the form when you book a flight. That is also where you change their passport.",
     noneSaved: "No saved travellers",
-    passport: (ending, expiry) => `Passport •••${ending}, until ${expiry}`,
+    passport: (ending, expiry) => `Passport •••${ending}\nExpires on ${expiry}`,
     remove: (name) => `Remove ${name}`,
     removeTitle: "Remove this traveller?",
     removeDetail: (name) =>

@@ -14,6 +14,20 @@ import { flightTexts } from "../flights/flights.texts";
 import { bookingSections } from "../flights/ticket-document";
 import { tripTexts } from "./trips.texts";
 
+/** Fits a family's trip on one page. */
+const TIGHTER = html`<style>
+  body {
+    font-size: 13px;
+  }
+  th,
+  td {
+    padding: 4px 0;
+  }
+  h2 {
+    margin-top: 16px;
+  }
+</style>`;
+
 export function visaDocument(
   flight: FlightBooking,
   stays: StayBooking[],
@@ -31,6 +45,7 @@ export function visaDocument(
     const dates = [stay.checkIn, stay.checkOut]
       .map((day) => formatDay(day, language))
       .join(" – ");
+    const { receiptNo } = stay;
     return html`<section>
       <h2>${t.lodging}</h2>
       ${factsTable([
@@ -42,6 +57,7 @@ export function visaDocument(
           value: `${dates} · ${nightCount(countNights(stay))} · ${guestCount(stay.guests)}`,
         },
         { label: t.bookedBy, value: stay.guestName },
+        ...(receiptNo ? [{ label: t.receipt, value: receiptNo }] : []),
       ])}
     </section>`;
   }
@@ -50,7 +66,8 @@ export function visaDocument(
   return printedPage(
     language,
     t.visaTitle,
-    html`<p>
+    html`${TIGHTER}
+      <p>
         ${t.visaIntro}<br /><small
           >${t.madeOn(today)} ${flightTexts[language].localTimes}</small
         >

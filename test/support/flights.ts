@@ -1,11 +1,10 @@
-import { dayInAbidjan, shiftDay } from "@/contract/rules/nights";
 import { ok } from "./api-client";
+import { inDays } from "./stays";
 import type { TestServer, TestUser } from "./test-server";
 
 /** Searches, passengers and /dev buttons, with dates counted from the server's clock. */
 export function flightsOn(server: TestServer) {
-  const day = (days: number) =>
-    shiftDay(dayInAbidjan(server.clock.now()), days);
+  const day = (days: number) => inDays(server, days);
   const person = (type, givenNames, surname, ageInDays, passportNumber) => ({
     type,
     givenNames,

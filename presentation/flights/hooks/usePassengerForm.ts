@@ -24,7 +24,7 @@ export type PassengerForm = UseFormReturn<
 >;
 
 /** Unsaved query data stays in memory only, and goes after five minutes or on sign-out. */
-const DRAFT_KEY = ["passenger draft"];
+const DRAFT = "passenger draft";
 
 function blankEntry(
   type: PassengerType,
@@ -45,14 +45,14 @@ function blankEntry(
 
 /** What was typed is still there after going back to choose another flight. */
 export function usePassengerForm(offer: FlightOffer): PassengerForm {
-  const country = useRead(accountQuery).data?.country ?? "";
+  const { id: userId, country } = useRead(accountQuery).data ?? {};
   const [passengers] = useState(() => {
-    const draft = queryClient.getQueryData<Entry[]>(DRAFT_KEY) ?? [];
+    const draft = queryClient.getQueryData<Entry[]>([DRAFT, userId]) ?? [];
     return seatsOf(offer.party).map(
       (type, index, seats) =>
         draft.filter((entry) => entry.type === type)[
           index - seats.indexOf(type)
-        ] ?? blankEntry(type, country),
+        ] ?? blankEntry(type, country ?? ""),
     );
   });
   const schema = passengerListSchema.superRefine((list, context) => {
@@ -68,9 +68,13 @@ export function usePassengerForm(offer: FlightOffer): PassengerForm {
 
   const { getValues } = form;
   useEffect(
-    () => () =>
-      void queryClient.setQueryData(DRAFT_KEY, getValues("passengers")),
-    [getValues],
+    () => () => {
+      // Removed first, so that its five minutes start again.
+      queryClient.removeQueries({ queryKey: [DRAFT] });
+      if (userId)
+        queryClient.setQueryData([DRAFT, userId], getValues("passengers"));
+    },
+    [getValues, userId],
   );
   return form;
 }

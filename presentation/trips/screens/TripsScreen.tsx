@@ -34,6 +34,7 @@ export function TripsScreen(): ReactNode {
               aria-level={2}
               variant="label"
               color="muted"
+              className={index > 0 ? "pt-3" : ""}
             >
               {trip.isUpcoming ? t.upcoming : t.earlier}
             </AppText>

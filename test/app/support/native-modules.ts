@@ -55,3 +55,8 @@ jest.mock("react-native-maps", () => ({
   default: mockView("map"),
   Marker: mockView("marker"),
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
