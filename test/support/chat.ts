@@ -5,7 +5,7 @@ import { ok } from "./api-client";
 import { openSocket } from "./socket-client";
 import type { TestServer, TestUser } from "./test-server";
 
-/** A new guest's thread with a new host, about the host's verified home. */
+/** A new guest's thread with a new host, about a home stored directly, as the benchmark needs a thousand. */
 export async function openInquiry(
   server: TestServer,
   {

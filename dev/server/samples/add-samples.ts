@@ -1,5 +1,6 @@
 import type { DevServer } from "../dev-server";
 import { addSampleAccounts } from "./accounts.samples";
+import { addSampleChat } from "./chat.samples";
 import { addSampleFamily } from "./family.samples";
 import { addSampleShop } from "./shop.samples";
 import { addSampleStays } from "./stays.samples";
@@ -9,6 +10,7 @@ const SAMPLES: Record<string, (server: DevServer) => Promise<void>> = {
   family: addSampleFamily,
   shop: addSampleShop,
   stays: addSampleStays,
+  chat: addSampleChat,
 };
 
 /** Each set is added once to a database, so what a developer then changes stays changed. */
