@@ -236,7 +236,7 @@ test("an order goes to my stay or to a relative, at the Abidjan fee", async ({
   await phone.sees("Sogefiha, Abobo, Abidjan");
 
   async function orderTo(name: RegExp) {
-    await phone.open(`/shop/${products[0].id}`);
+    await phone.open(`/shop/product/${products[0].id}`);
     await phone.tap(/^M$/);
     await phone.tap("Ajouter au panier");
     await phone.tap("Voir le panier");
