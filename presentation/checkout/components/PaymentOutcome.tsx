@@ -42,8 +42,14 @@ export function PaymentOutcome({
     if (state === "delivered") void syncOfflineLists();
   }, [state]);
 
+  // Keyed, or a delivery would turn it into the main button under the user's thumb.
   const goHome = (
-    <Button variant="link" label={common.goHome} onPress={leaveCheckout} />
+    <Button
+      key="home"
+      variant="link"
+      label={common.goHome}
+      onPress={leaveCheckout}
+    />
   );
 
   if (state === "failed") {
