@@ -91,7 +91,7 @@ export async function startCluster(
     child.once("exit", () => {
       if (!servingPorts.delete(child) || isStopping) return;
       if (!child.killed) tally.crashes.push(lastWords);
-      starts.set(name, start(name));
+      launch(name);
     });
 
     await untilReady(child);
@@ -103,7 +103,13 @@ export async function startCluster(
       throw new Error(`A server could not start: ${lastWords}`);
   }
 
-  for (const name of PROCESS_NAMES) starts.set(name, start(name));
+  /** A failed start is thrown by `untilBothServe`, where the run can still clean up. */
+  function launch(name: string) {
+    starts.set(name, start(name));
+    starts.get(name).catch(() => null);
+  }
+
+  PROCESS_NAMES.forEach(launch);
   const untilBothServe = () => Promise.all(starts.values());
 
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { createWavePayments } from "@/server/adapters/wave/wave-payments";
 import { isSignedByWave } from "@/server/adapters/wave/wave-signature";
 import { sql } from "@/server/platform/sql";
@@ -213,6 +213,31 @@ test("a checkout that can never be read is asked about less and less often", asy
   expect(reads()).toBe(2);
   await server.advance({ hours: 13 });
   expect(await status()).toBe("refunded");
+});
+
+test("a payment refunded while its checkout is being read is not watched again", async () => {
+  const { user, session, payment } = await startTopUp();
+  const stored = () =>
+    server.db.one(
+      sql`select status, watch_at from payments where id = ${payment.id}`,
+    );
+  const completed = wave.pay(session);
+  const { readCheckout } = adapter;
+  vi.spyOn(adapter, "readCheckout").mockImplementation(
+    async (checkout, signal) => {
+      if (checkout.providerRef !== session)
+        return readCheckout(checkout, signal);
+      await deliver(server.url, completed);
+      await vi.waitUntil(
+        async () => (await stored()).status === "refunded",
+        10_000,
+      );
+      return { status: "open" };
+    },
+  );
+  await ok(user.post(`/purchases/${payment.targetId}/abandon`));
+  await server.untilIdle();
+  expect(await stored()).toEqual({ status: "refunded", watchAt: null });
 });
 
 test("staff find a purchase by the transaction number that its payer sees", async () => {
