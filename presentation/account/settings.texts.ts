@@ -39,12 +39,12 @@ export const settingsTexts = defineTexts({
     topics: {
       messages: {
         label: "Messages",
-        detail: "Un hôte ou un voyageur vous écrit",
+        detail: "Hôtes et voyageurs",
       },
-      trips: { label: "Voyages", detail: "Vols et séjours" },
+      trips: { label: "Voyages", detail: "Vols, séjours et eSIM" },
       shop: { label: "Boutique", detail: "Drops et suivi des commandes" },
       hosting: { label: "Espace hôte", detail: "Réservations et annonces" },
-      family: { label: "Proches", detail: "Rappels de recharge" },
+      family: { label: "Proches", detail: "Demandes et rappels" },
     },
     essentialTopics:
       "Les paiements et la sécurité du compte vous sont toujours signalés.",
@@ -53,7 +53,7 @@ export const settingsTexts = defineTexts({
     privacy: "Confidentialité",
     blocked: "Utilisateurs bloqués",
     storedData: "Vos données",
-    storedDataDetail: "Ce que nous gardons, et combien de temps",
+    storedDataDetail: "Ce que nous gardons",
     deleteAccount: "Supprimer mon compte",
   },
   en: {
@@ -93,12 +93,12 @@ export const settingsTexts = defineTexts({
     topics: {
       messages: {
         label: "Messages",
-        detail: "A host or a guest writes to you",
+        detail: "Hosts and guests",
       },
-      trips: { label: "Trips", detail: "Flights and stays" },
+      trips: { label: "Trips", detail: "Flights, stays and eSIMs" },
       shop: { label: "Shop", detail: "Drops and order tracking" },
       hosting: { label: "Hosting", detail: "Bookings and listings" },
-      family: { label: "Family", detail: "Top-up reminders" },
+      family: { label: "Family", detail: "Requests and reminders" },
     },
     essentialTopics:
       "You are always told about payments and your account’s security.",
@@ -107,7 +107,7 @@ export const settingsTexts = defineTexts({
     privacy: "Privacy",
     blocked: "Blocked users",
     storedData: "Your data",
-    storedDataDetail: "What we keep, and for how long",
+    storedDataDetail: "What we keep",
     deleteAccount: "Delete my account",
   },
 });

@@ -36,7 +36,7 @@ export const deskTexts = defineTexts({
     },
     deletedAccount: "Compte supprimé",
     checkedAt: (when: string) =>
-      `Dernier contrôle : ${when}. Il est refait chaque jour.`,
+      `Dernier contrôle : ${when}.\nIl est refait chaque jour.`,
     checkNow: "Contrôler maintenant",
     booksAgree: "Les comptes sont justes",
     booksAgreeDetail:
@@ -91,7 +91,7 @@ export const deskTexts = defineTexts({
       payout: "Payout stuck",
     },
     deletedAccount: "Deleted account",
-    checkedAt: (when) => `Last checked: ${when}. The check runs every day.`,
+    checkedAt: (when) => `Last checked: ${when}.\nThe check runs every day.`,
     checkNow: "Check now",
     booksAgree: "The books are right",
     booksAgreeDetail:

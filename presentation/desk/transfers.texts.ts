@@ -14,7 +14,8 @@ export const transferTexts = defineTexts({
     takeOver: "Reprendre cet envoi",
     takeOverDetail:
       "La personne qui s’en chargeait a quitté l’équipe, peut-être après avoir envoyé l’argent. Vérifiez le relevé : si l’envoi y figure, notez seulement sa référence.",
-    phone: "Numéro",
+    payoutNumber: "Numéro de versement",
+    phone: "Pour joindre le client",
     email: "E-mail",
     providerRef: "Paiement d’origine",
     advice: {
@@ -33,7 +34,7 @@ export const transferTexts = defineTexts({
     release: "Je n’ai rien envoyé",
     releaseDetail:
       "Un collègue pourra alors envoyer cette somme. Ne confirmez que si l’argent n’est pas parti.",
-    confirmRelease: "Remettre dans la file",
+    releaseTitle: "Remettre dans la file",
   },
   en: {
     kinds: { refund: "Refund", payout: "Payout", debt: "Balance to return" },
@@ -43,7 +44,8 @@ export const transferTexts = defineTexts({
     takeOver: "Take this transfer over",
     takeOverDetail:
       "Whoever claimed it has left the team, perhaps after sending the money. Check the statement: if the transfer is there, only record its reference.",
-    phone: "Number",
+    payoutNumber: "Payout number",
+    phone: "To reach the customer",
     email: "E-mail",
     providerRef: "Original payment",
     advice: {
@@ -62,6 +64,6 @@ export const transferTexts = defineTexts({
     release: "I have sent nothing",
     releaseDetail:
       "A colleague can then send this amount. Confirm only if the money has not left.",
-    confirmRelease: "Put it back in the queue",
+    releaseTitle: "Put it back in the queue",
   },
 });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { sql } from "@/server/platform/sql";
 import { ok, times } from "../support/api-client";
@@ -9,6 +10,7 @@ import {
 } from "../support/desk";
 import { serveTests } from "../support/serve-tests";
 import { line, placeOrder, publishDrop, TO_COCODY } from "../support/shop";
+import { publishHome } from "../support/stays";
 import { buyTopUp, reserveTopUp } from "../support/topups";
 import { tracesOf } from "../support/traces";
 
@@ -61,6 +63,63 @@ test("deleting takes the word, ends every session and frees the number for a bla
   const returning = await server.signUp({ identifier: user.identifier });
   expect(returning.id).not.toBe(user.id);
   expect((await ok(returning.get("/purchases"))).items).toEqual([]);
+});
+
+test("a confirmed future stay blocks guest and host, and the refusal changes nothing", async () => {
+  const home = await publishHome(server);
+  const guest = await server.signUp();
+  const { id } = await home.book(guest, 10, 12);
+  const unpaid = await reserveTopUp(guest);
+  for (const user of [guest, home.host]) {
+    const { status, body } = await deleteAccount(user);
+    expect([status, body.code]).toEqual([409, "future_stay"]);
+    expect(body.route).toContain(id);
+    expect((await ok(user.get("/me/deletion"))).blocker).toEqual(body);
+  }
+  expect(await stateOf(unpaid)).toBe("awaiting_payment");
+  expect(await home.isFound(guest, 20, 22)).toBe(true);
+
+  await ok(staff.post(`/admin/desk/purchases/${id}/refund`));
+  await ok(deleteAccount(home.host));
+  expect(await home.isFound(guest, 20, 22)).toBe(false);
+  await ok(deleteAccount(guest));
+});
+
+test("a stay that is paid for as its guest or host leaves is confirmed or refunded, never orphaned", async () => {
+  for (let round = 0; round < 8; round++) {
+    const home = await publishHome(server);
+    const guest = await server.signUp();
+    const { id } = await ok(home.reserve(guest, 10, 12));
+    const payment = await guest.startPayment(id);
+    const [{ status }] = await Promise.all([
+      deleteAccount(round % 2 ? guest : home.host),
+      sleep(round * 2).then(() => server.webhook(payment)),
+    ]);
+    await server.untilIdle();
+    const paid = await ok(staff.get(`/admin/desk/purchases/${id}`));
+    expect(["200 refunded", "409 succeeded"]).toContain(
+      `${status} ${paid.payments[0].status}`,
+    );
+  }
+});
+
+test("a host who leaves with no payout number is still paid, by hand", async () => {
+  const home = await publishHome(server);
+  await home.book(await server.signUp(), 1, 4);
+  await server.advance({ days: 6 });
+  expect((await ok(home.host.get("/me/deletion"))).owed).toEqual([
+    { kind: "payout", amount: 58_200 },
+  ]);
+  await ok(deleteAccount(home.host));
+  await server.advance({ days: 1 });
+  expect(await sendAll("payout")).toMatchObject([
+    {
+      amount: 58_200,
+      method: null,
+      destination: { phone: home.host.identifier },
+    },
+  ]);
+  expect(await tracesAfter({ minutes: 15 }, home.host.identifier)).toEqual([]);
 });
 
 test("money owed is shown first, and the contact is kept until staff have sent all of it", async () => {

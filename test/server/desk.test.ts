@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 import { ok, times } from "../support/api-client";
 import { serveTests } from "../support/serve-tests";
+import { line, placeOrder, publishDrop } from "../support/shop";
 import { buyTopUp, reserveTopUp } from "../support/topups";
 
 const outage = { supplier: false, refunds: false };
@@ -140,6 +141,26 @@ test("a refund from the desk happens once, and every attempt is logged", async (
   ]);
 });
 
+test("a returned order is refunded from the desk alone, and is not restocked", async () => {
+  const user = await server.signUp();
+  const [product] = (await publishDrop(server, staff, [{ M: 1 }])).products;
+  const { id } = await ok(placeOrder(user, line(product)));
+  await user.pay(id);
+  await ok(staff.post(`/admin/orders/${id}/ship`, { tracking: "Coursier" }));
+  expect((await user.post(`/orders/${id}/cancel`)).status).toBe(409);
+
+  await ok(act(id, "refund"));
+  await server.untilIdle();
+  expect((await fileOf(id)).purchase.state).toBe("refunded");
+  expect((await ok(user.get(`/orders/${id}`))).status).toBe("cancelled");
+  expect((await ok(user.get(`/products/${product.id}`))).stockBySize).toEqual({
+    M: 0,
+  });
+  expect(
+    (await ok(staff.get("/admin/orders", { status: "shipped" }))).items,
+  ).toEqual([]);
+});
+
 test("staff cannot refund, settle or answer their own purchase", async () => {
   const { id } = await buyTopUp(staff);
   const request = await ok(staff.post(`/purchases/${id}/help`, { text: "?" }));
@@ -253,8 +274,9 @@ test("a supplier that answers at last overrules the verdict", async () => {
   await expect
     .poll(
       () =>
-        server.logLines.filter((line) => line.includes(`purchase ${id} failed`))
-          .length,
+        server.logLines.filter((entry) =>
+          entry.includes(`purchase ${id} failed`),
+        ).length,
       { timeout: 10_000 },
     )
     .toBe(2);

@@ -7,6 +7,7 @@ import {
   transferAction,
 } from "../support/desk";
 import { serveTests } from "../support/serve-tests";
+import { publishHome, setPayoutNumber } from "../support/stays";
 import { buyTopUp } from "../support/topups";
 
 const server = await serveTests();
@@ -118,4 +119,23 @@ test("staff cannot claim their own refund, and trying leaves it free", async () 
     "own_money",
   );
   expect((await seenBy(second, id)).claim).toBe("free");
+});
+
+test("an Orange Money payout goes to the host's payout number, and its stay can no longer be refunded", async () => {
+  const home = await publishHome(server);
+  await setPayoutNumber(server, home.host, "0700000009", "orange_money");
+  const booking = await home.book(await server.signUp(), 1, 4);
+  await server.advance({ days: 3 });
+  const [{ id }] = await dueTransfers(first, "payout");
+  expect(
+    (await second.post(`/admin/desk/purchases/${booking.id}/refund`)).status,
+  ).toBe(409);
+  expect(await sendByHand(first, id)).toMatchObject({
+    amount: 58_200,
+    method: "orange_money",
+    destination: { phone: "+2250700000009" },
+  });
+  expect((await ok(home.host.get("/host/payouts"))).items).toMatchObject([
+    { status: "sent" },
+  ]);
 });

@@ -15,12 +15,11 @@ import { authTexts } from "@/presentation/auth/auth.texts";
 import { CodeForm } from "@/presentation/auth/components/CodeForm";
 import { IdentifierForm } from "@/presentation/auth/components/IdentifierForm";
 import { AppText } from "@/presentation/components/AppText";
-import { Button } from "@/presentation/components/Button";
 import { Card } from "@/presentation/components/Card";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { FactRows } from "@/presentation/components/FactRows";
 import { Loaded } from "@/presentation/components/feedback/Loaded";
 import { Notice } from "@/presentation/components/feedback/Notice";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { goBack } from "@/presentation/components/layout/ScreenFrame";
 import { Section } from "@/presentation/components/layout/Section";
@@ -36,7 +35,6 @@ interface Props {
 
 function CurrentIdentifier({ method, user }: Props): ReactNode {
   const t = useTexts(settingsTexts);
-  const [isRemoving, setIsRemoving] = useState(false);
   const current = user[method];
   const other = method === "phone" ? user.email : user.phone;
   if (!current) return null;
@@ -47,20 +45,11 @@ function CurrentIdentifier({ method, user }: Props): ReactNode {
         facts={[{ label: t[method].current, value: formatIdentifier(current) }]}
       />
       {other && (
-        <Button
-          variant="danger"
-          compact
-          label={t[method].remove}
-          onPress={() => setIsRemoving(true)}
-        />
-      )}
-      {other && isRemoving && (
-        <ConfirmSheet
-          title={t[method].remove}
+        <ConfirmButton
+          title={formatIdentifier(current)}
           detail={t.removalDetail(formatIdentifier(other))}
           label={t[method].remove}
           action={() => removeIdentifier({ method })}
-          onClose={() => setIsRemoving(false)}
         />
       )}
     </Card>

@@ -3,18 +3,17 @@ import type { PurchaseFile } from "@/contract/api/desk.contract";
 import { formatXof } from "@/contract/rules/money";
 import { refundPurchase } from "@/core/desk/desk.actions";
 import { Button } from "@/presentation/components/Button";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { Notice } from "@/presentation/components/feedback/Notice";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
 import { fileTexts } from "../purchase-file.texts";
 import { VerdictSheet } from "./VerdictSheet";
 
 export function FileActions(file: PurchaseFile): ReactNode {
   const t = useTexts(fileTexts);
-  const [sheet, setSheet] = useState<"refund" | "verdict">();
+  const [isSettling, setIsSettling] = useState(false);
   const { id, sentAt } = file.purchase;
   const amount = formatXof(file.purchase.amount, useLanguage());
-  const close = (): void => setSheet(undefined);
   if (file.isOwn) return <Notice text={t.own} />;
 
   return (
@@ -24,24 +23,18 @@ export function FileActions(file: PurchaseFile): ReactNode {
           variant="secondary"
           icon="call"
           label={t.verdict}
-          onPress={() => setSheet("verdict")}
+          onPress={() => setIsSettling(true)}
         />
+      )}
+      {isSettling && (
+        <VerdictSheet file={file} onClose={() => setIsSettling(false)} />
       )}
       {file.isRefundable && (
-        <Button
-          variant="danger"
-          label={t.refund}
-          onPress={() => setSheet("refund")}
-        />
-      )}
-      {sheet === "verdict" && <VerdictSheet file={file} onClose={close} />}
-      {sheet === "refund" && (
-        <ConfirmSheet
+        <ConfirmButton
           title={t.refund}
           detail={`${t.refundDetail(amount)} ${sentAt ? t.deliveredWarning : ""}`}
           label={t.confirmRefund(amount)}
           action={() => refundPurchase({ id })}
-          onClose={close}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   PAYMENT_METHOD_NAMES,
   PROVIDER_METHODS,
@@ -11,12 +11,11 @@ import {
 import { formatPhone } from "@/contract/rules/phone";
 import { recordTransfer, releaseTransfer } from "@/core/desk/desk.actions";
 import { showToast } from "@/core/notifications/toast.store";
-import { Button } from "@/presentation/components/Button";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { CopyRow } from "@/presentation/components/CopyRow";
 import { Notice } from "@/presentation/components/feedback/Notice";
 import { ChipsField } from "@/presentation/components/forms/ChipsField";
 import { TextField } from "@/presentation/components/forms/TextField";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
@@ -51,14 +50,17 @@ export function SentTransferForm(transfer: ClaimedTransfer): ReactNode {
     form,
     onSuccess: () => showToast({ title: t.recorded }),
   });
-  const [isReleasing, setIsReleasing] = useState(false);
 
   return (
     <>
       <Notice tone="accent" text={t.advice[adviceFor(transfer)]} />
       {providerRef && <CopyRow label={t.providerRef} value={providerRef} />}
       {phone && (
-        <CopyRow label={t.phone} value={phone} shownAs={formatPhone(phone)} />
+        <CopyRow
+          label={kind === "payout" && method ? t.payoutNumber : t.phone}
+          value={phone}
+          shownAs={formatPhone(phone)}
+        />
       )}
       {email && <CopyRow label={t.email} value={email} />}
       {!method && (
@@ -86,20 +88,13 @@ export function SentTransferForm(transfer: ClaimedTransfer): ReactNode {
         label={t.record}
         onPress={form.handleSubmit((sent) => record.run({ id, ...sent }))}
       />
-      <Button
-        variant="link"
+      <ConfirmButton
+        variant="secondary"
+        title={t.releaseTitle}
+        detail={t.releaseDetail}
         label={t.release}
-        onPress={() => setIsReleasing(true)}
+        action={() => releaseTransfer({ id })}
       />
-      {isReleasing && (
-        <ConfirmSheet
-          title={t.release}
-          detail={t.releaseDetail}
-          label={t.confirmRelease}
-          action={() => releaseTransfer({ id })}
-          onClose={() => setIsReleasing(false)}
-        />
-      )}
     </>
   );
 }

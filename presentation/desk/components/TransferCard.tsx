@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { PAYMENT_METHOD_NAMES } from "@/contract/api/payments.contract";
 import type { Transfer } from "@/contract/api/transfers.contract";
@@ -6,11 +6,10 @@ import { formatXof } from "@/contract/rules/money";
 import { claimTransfer } from "@/core/desk/desk.actions";
 import { formatInstant } from "@/helpers/dates";
 import { AppText } from "@/presentation/components/AppText";
-import { Button } from "@/presentation/components/Button";
 import { Card } from "@/presentation/components/Card";
+import { ConfirmButton } from "@/presentation/components/ConfirmButton";
 import { Notice } from "@/presentation/components/feedback/Notice";
 import { IconButton } from "@/presentation/components/IconButton";
-import { ConfirmSheet } from "@/presentation/components/layout/ConfirmSheet";
 import { Pill } from "@/presentation/components/Pill";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
@@ -23,7 +22,6 @@ import { SentTransferForm } from "./SentTransferForm";
 function ClaimControl({ id, claim, claimedBy }: Transfer): ReactNode {
   const t = useTexts(transferTexts);
   const write = useWrite(claimTransfer);
-  const [isAsking, setIsAsking] = useState(false);
 
   if (claim === "free")
     return (
@@ -38,23 +36,13 @@ function ClaimControl({ id, claim, claimedBy }: Transfer): ReactNode {
   if (claim === "taken")
     return <Pill tone="progress" label={t.takenBy(claimedBy ?? "")} />;
   return (
-    <>
-      <Button
-        variant="secondary"
-        compact
-        label={t.takeOver}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={t.takeOver}
-          detail={t.takeOverDetail}
-          label={t.claim}
-          action={() => claimTransfer({ id, takeOver: true })}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="secondary"
+      title={t.takeOver}
+      detail={t.takeOverDetail}
+      label={t.takeOver}
+      action={() => claimTransfer({ id, takeOver: true })}
+    />
   );
 }
 

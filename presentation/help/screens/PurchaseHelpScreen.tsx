@@ -20,6 +20,11 @@ export function PurchaseHelpScreen({ id }: { id: string }): ReactNode {
         {([purchase, { items }]) => (
           <>
             <PurchaseRow purchase={purchase} />
+            {items.map((request) => (
+              <HelpExchange key={request.id} request={request} asker={t.you}>
+                <Notice tone="progress" text={t.waiting} />
+              </HelpExchange>
+            ))}
             {items.every(({ answeredAt }) => answeredAt) && (
               <HelpMessageForm
                 label={t.message}
@@ -28,11 +33,6 @@ export function PurchaseHelpScreen({ id }: { id: string }): ReactNode {
                 send={(text) => askForHelp({ id, text })}
               />
             )}
-            {items.map((request) => (
-              <HelpExchange key={request.id} request={request} asker={t.you}>
-                <Notice tone="progress" text={t.waiting} />
-              </HelpExchange>
-            ))}
           </>
         )}
       </Loaded>
