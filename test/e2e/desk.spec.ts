@@ -14,6 +14,10 @@ test('"Need help?" reaches the desk, which refunds by hand and answers', async (
 }) => {
   const user = await server.signUp({ name: "Fanta Bamba" });
   const { id } = await buyTopUp(user, { amount: 5000 }, "orange_money");
+  // Keeps the review prompt from covering the receipt.
+  await server.db.run(
+    sql`update users set last_review_prompt_at = now() where id = ${user.id}`,
+  );
   await phone.open(`/receipts/${id}`, user);
   await phone.tap("Besoin d’aide");
   await phone.type(
