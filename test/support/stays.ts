@@ -123,7 +123,7 @@ export const icsOf = (...stays: { checkIn: string; checkOut: string }[]) =>
 
 export async function lastCodeSentTo(
   server: TestServer,
-  { identifier }: TestUser,
+  { identifier }: { identifier: string },
 ) {
   const sent = await fetch(
     `${server.url}/dev/messages?to=${encodeURIComponent(identifier)}`,
