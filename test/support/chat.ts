@@ -32,19 +32,22 @@ export async function joinChat(
   conversationId: string,
 ) {
   const client = await openSocket(url, (await user.freshTokens()).accessToken);
+  async function ask(question: object) {
+    const frames = on(client.socket, "message");
+    client.send(question);
+    for await (const [data] of frames) {
+      const frame = JSON.parse(data);
+      if (["ack", "error", "message.blocked"].includes(frame.type))
+        return frame;
+    }
+  }
   return {
     ...client,
+    ask,
     heard: () =>
       client.received("message.new").map(({ message }) => message.text),
-    async say(text: string, clientId?: string) {
-      const frames = on(client.socket, "message");
-      client.send({ type: "message.send", conversationId, text, clientId });
-      for await (const [data] of frames) {
-        const frame = JSON.parse(data);
-        if (["ack", "error", "message.blocked"].includes(frame.type))
-          return frame;
-      }
-    },
+    say: (text: string, clientId?: string) =>
+      ask({ type: "message.send", conversationId, text, clientId }),
   };
 }
 

@@ -160,6 +160,7 @@ export async function startTestServer(options: Partial<DevOptions> = {}) {
     signUp,
     advance,
     untilIdle,
+    forgetRateLimits: () => db.run(sql`delete from rate_limits`),
     /** Sends a signed webhook for a payment: paid in full, unless `changes` say otherwise. */
     webhook: ({ method, providerRef, amount }, changes = {}) =>
       sendWebhook(port, method, {
