@@ -25,9 +25,11 @@ create table properties (
   amenities text[] not null default '{}',
   capacity integer not null default 1,
   nightly_xof integer not null default 0,
-  -- The bounds of the usual price and of night_prices, so a price filter reads the index alone.
+  -- The bounds of the usual price and of night_prices, so that the index rules out most homes for a price filter.
   lowest_xof integer not null default 0,
   highest_xof integer not null default 0,
+  first_priced_night date,
+  last_priced_night date,
   blocked_nights datemultirange not null default '{}',
   export_token uuid not null unique default gen_random_uuid(),
   -- Its place in the verification queue. It changes with each submission.
@@ -40,7 +42,7 @@ create sequence property_submissions owned by properties.submission;
 create index on properties (host_id, seq);
 create index on properties (status, submission) where submission is not null;
 create index properties_by_price
-  on properties (city_key, nightly_xof, seq, commune_key, capacity, lowest_xof, highest_xof)
+  on properties (city_key, nightly_xof, seq, highest_xof, lowest_xof, capacity, commune_key, first_priced_night, last_priced_night)
   where status = 'verified';
 create index properties_by_area on properties using gist (area) where status = 'verified';
 

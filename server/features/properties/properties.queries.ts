@@ -138,8 +138,8 @@ export function writeListing(
 
 export function refreshPriceBounds(tx: Transaction, id: string): void {
   tx.queue(sql`
-    update properties set (lowest_xof, highest_xof) = (
-      select least(min(price_xof), nightly_xof), greatest(max(price_xof), nightly_xof)
+    update properties set (lowest_xof, highest_xof, first_priced_night, last_priced_night) = (
+      select least(min(price_xof), nightly_xof), greatest(max(price_xof), nightly_xof), min(night), max(night)
       from night_prices where property_id = id)
     where id = ${id}`);
 }

@@ -42,13 +42,30 @@ function byDistance({ lat, lng }: Pin): Ranking {
   };
 }
 
-function priceFilter(search: StaySearch): Statement {
+function isWithinBudget(search: StaySearch): Statement {
   const { minPrice = 0, maxPrice = MAX_NIGHTLY_XOF } = search;
-  if (minPrice === 0 && maxPrice === MAX_NIGHTLY_XOF) return sql``;
+  if (minPrice === 0 && maxPrice === MAX_NIGHTLY_XOF) return sql`true`;
   const nights = countNights(search);
-  return sql`
-    and highest_xof >= ${minPrice} and lowest_xof <= ${maxPrice}
-    and ${subtotalOf(search)} <@ int8range(${minPrice * nights}, ${maxPrice * nights}, '[]')`;
+  return sql`${subtotalOf(search)} <@ int8range(${minPrice * nights}, ${maxPrice * nights}, '[]')`;
+}
+
+/**
+ * The parts of the price index to read. A home whose usual price is under the minimum can match
+ * only through dearer nights on these dates, which that index can rule out by itself.
+ */
+function priceBands({
+  minPrice,
+  near,
+  checkIn,
+  checkOut,
+}: StaySearch): Statement[] {
+  if (!minPrice) return [sql`true`];
+  const canBeDearEnough = sql`highest_xof >= ${minPrice}`;
+  if (near) return [canBeDearEnough];
+  return [
+    sql`nightly_xof < ${minPrice} and ${canBeDearEnough} and first_priced_night < ${checkOut} and last_priced_night >= ${checkIn}`,
+    sql`nightly_xof >= ${minPrice}`,
+  ];
 }
 
 type Row = Omit<StayResult, "total" | "fee" | "distanceKm"> & {
@@ -62,23 +79,29 @@ export async function searchStays(
   guestId: string,
   search: StaySearch,
 ): Promise<Page<StayResult>> {
-  const { near, guests, amenities, limit } = search;
+  const { near, guests, amenities, maxPrice, limit } = search;
   const { city, commune } = readPlace(search.city ?? "", search.commune);
   const { rank, scope, order } = near ? byDistance(near) : byUsualPrice(city);
-  const [afterRank = -1, afterSeq = 0] =
+  const [afterRank = 0, afterSeq = 0] =
     search.cursor?.split("_").map(Number) ?? [];
 
+  // `case` fixes the order of the costly tests, so that a taken home costs one probe.
+  const firstMatches = (band: Statement): Statement => sql`(
+    select *, ${rank} as rank from properties
+    where status = 'verified' and ${scope} and ${band} and capacity >= ${guests}
+      ${search.cursor ? sql`and (${rank}, seq) > (${near ? afterRank : Math.trunc(afterRank)}, ${afterSeq})` : sql``}
+      ${commune ? sql`and commune_key = ${placeKey(commune)}` : sql``}
+      ${maxPrice === undefined ? sql`` : sql`and lowest_xof <= ${maxPrice}`}
+      ${amenities.length > 0 ? sql`and amenities @> ${amenities}` : sql``}
+      and case when ${isFree(search, guestId)} and ${isWithinBudget(search)}
+        then ${isShownTo(guestId)} and not ${hasBlocked(guestId, sql`host_id`)} end
+    order by ${order} fetch first (${limit + 1}) rows with ties)`;
+  const matches = priceBands(search)
+    .map(firstMatches)
+    .reduce((all, next) => sql`${all} union all ${next}`);
+
   const rows = await connection.rows<Row>(sql`
-    select ${publicColumns}, rank, seq, ${subtotalOf(search)} as subtotal from (
-      select *, ${rank} as rank from properties
-      where ${scope} and (${rank}, seq) > (${near ? afterRank : Math.trunc(afterRank)}, ${afterSeq})
-        and capacity >= ${guests}
-        ${commune ? sql`and commune_key = ${placeKey(commune)}` : sql``}
-        ${amenities.length > 0 ? sql`and amenities @> ${amenities}` : sql``}
-        and ${isFree(search, guestId)} ${priceFilter(search)}
-        and ${isShownTo(guestId)} and not ${hasBlocked(guestId, sql`host_id`)}
-      order by ${order} fetch first (${limit + 1}) rows with ties
-    ) properties
+    select ${publicColumns}, rank, seq, ${subtotalOf(search)} as subtotal from (${matches}) properties
     order by rank, seq limit ${limit + 1}`);
 
   const last = rows[limit] && rows[limit - 1];
