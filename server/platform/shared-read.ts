@@ -15,7 +15,10 @@ export function shareRead<Value>(
     }));
 }
 
-/** A row that answers one key of an `unnest(…) with ordinality`. */
+/**
+ * A row that answers one key of `unnest((select keys)) with ordinality`. The inner select hides
+ * the number of keys, or PostgreSQL would plan the statement afresh each time.
+ */
 export type Numbered<Row> = Row & { ordinality: number };
 
 /** Like `shareRead`, where each request has its own key. A key must not be able to fail the statement. */

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { Shopper } from "@/contract/api/orders.contract";
 import { reviewCart, type ReviewedLine } from "@/core/shop/cart-rules";
 import { useCart } from "@/core/shop/cart.store";
@@ -12,14 +13,19 @@ export function useReviewedCart(
   freshness?: typeof FOLLOW_STOCK,
 ): Loadable<{ lines: ReviewedLine[]; shopper: Shopper }> {
   const lines = useCart((cart) => cart.lines);
-  const { data, ...state } = bothOf(
-    useRead(dropsQuery, freshness),
-    useRead(shopperQuery, freshness),
-  );
+  const shopperRead = useRead(shopperQuery, freshness);
+  const dropsRead = useRead(dropsQuery, freshness);
+
+  // New stock waits for the buyer's own orders, or their hold on the last unit would look like a sell-out.
+  const [drops, setDrops] = useState(dropsRead.data);
+  if (drops !== dropsRead.data && !(drops && shopperRead.isFetching))
+    setDrops(dropsRead.data);
+
+  const { data, ...state } = bothOf({ ...dropsRead, data: drops }, shopperRead);
   if (!data) return { ...state, data };
-  const [drops, shopper] = data;
+  const [{ items }, shopper] = data;
   return {
     ...state,
-    data: { lines: reviewCart(lines, drops.items, shopper), shopper },
+    data: { lines: reviewCart(lines, items, shopper), shopper },
   };
 }

@@ -101,7 +101,7 @@ export function findCallers(
   sessionIds: string[],
 ): Promise<Numbered<Caller>[]> {
   return connection.rows(sql`
-    select * from unnest(${sessionIds}::uuid[]) with ordinality wanted (session_id), lateral (
+    select * from unnest((select ${sessionIds}::uuid[])) with ordinality wanted (session_id), lateral (
       select users.id, role, language from sessions join users on users.id = user_id
       where sessions.id = session_id and ${accountIsActive} limit 1) caller`);
 }

@@ -70,6 +70,15 @@ export function findPurchase(
   return connection.first(sql`${selectPurchases} where id = ${id}`);
 }
 
+export function findPurchases(
+  connection: Connection,
+  ids: string[],
+): Promise<Numbered<PurchaseRow>[]> {
+  return connection.rows(sql`
+    select ordinality, purchase.* from unnest((select ${ids}::uuid[])) with ordinality wanted (id),
+    lateral (${selectPurchases} where id = wanted.id limit 1) purchase`);
+}
+
 /** An idempotency key means something only to the user who sent it. */
 export interface OwnedKey {
   userId: string;
@@ -82,7 +91,7 @@ export function findPurchasesByKey(
 ): Promise<Numbered<{ id: string; requestHash: string }>[]> {
   return connection.rows(sql`
     select ordinality, purchase.*
-    from unnest(${keys.map(({ userId }) => userId)}::uuid[], ${keys.map(({ key }) => key)}::text[])
+    from unnest((select ${keys.map(({ userId }) => userId)}::uuid[]), (select ${keys.map(({ key }) => key)}::text[]))
       with ordinality wanted (user_id, key),
     lateral (select id, request_hash from purchases where user_id = wanted.user_id and request_key = key limit 1) purchase`);
 }

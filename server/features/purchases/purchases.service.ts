@@ -40,7 +40,7 @@ import { LifeCycle } from "./life-cycle";
 import type { Reservation } from "./product.interface";
 import {
   attachPayment,
-  findPurchase,
+  findPurchases,
   findPurchasesByKey,
   insertPurchase,
   lockPurchase,
@@ -87,6 +87,9 @@ const holdFrom = (now: Date): string =>
 
 /** The two steps that a buyer takes: reserving, then paying. */
 export class Purchases extends LifeCycle {
+  private readonly findById = shareLookups((ids: string[]) =>
+    findPurchases(this.platform.db, ids),
+  );
   private readonly findByKey = shareLookups((keys: OwnedKey[]) =>
     findPurchasesByKey(this.platform.db, keys),
   );
@@ -155,7 +158,7 @@ export class Purchases extends LifeCycle {
     if (request.method !== "balance") {
       const purchase = ownedBy(
         buyer.user.id,
-        await findPurchase(db, request.targetId),
+        await this.findById(request.targetId),
       );
       const existing = await this.admit(db, buyer, request, purchase);
       if (existing) return existing;
@@ -195,7 +198,7 @@ export class Purchases extends LifeCycle {
     const { db } = this.platform;
     const product = this.productFor(purpose);
     if (!product?.currentPrice) return;
-    const purchase = ownedBy(user.id, await findPurchase(db, targetId));
+    const purchase = ownedBy(user.id, await this.findById(targetId));
     if (purchase.purpose !== purpose || purchase.paymentId || purchase.endedAt)
       return;
     const amount = await product.currentPrice(purchase);

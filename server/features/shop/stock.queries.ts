@@ -32,8 +32,8 @@ export function findOffers(
 ): Promise<Numbered<Offer>[]> {
   return connection.rows(sql`
     select ordinality, offer.*
-    from unnest(${wanted.map(({ userId }) => userId)}::uuid[], ${wanted.map(({ productId }) => productId)}::uuid[],
-      ${wanted.map(({ size }) => size)}::text[]) with ordinality wanted (user_id, product_id, size),
+    from unnest((select ${wanted.map(({ userId }) => userId)}::uuid[]), (select ${wanted.map(({ productId }) => productId)}::uuid[]),
+      (select ${wanted.map(({ size }) => size)}::text[])) with ordinality wanted (user_id, product_id, size),
     lateral (
       select stock.id as stock_id, product_id, size, drop_id, title as drop_title, starts_at, ends_at, name,
         images[1] as image, price_xof as unit_price, listed and not removed as is_listed,
