@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { RelativeScreen } from "@/presentation/family/screens/RelativeScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const RelativeScreen = serviceScreen("RelativeScreen");
 
 export default function RelativeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

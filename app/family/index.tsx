@@ -1,1 +1,3 @@
-export { FamilyScreen as default } from "@/presentation/family/screens/FamilyScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("FamilyScreen");

@@ -1,1 +1,3 @@
-export { FlightSearchScreen as default } from "@/presentation/flights/screens/FlightSearchScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("FlightSearchScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { FlightOffersScreen } from "@/presentation/flights/screens/FlightOffersScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const FlightOffersScreen = serviceScreen("FlightOffersScreen");
 
 export default function FlightOffersRoute(): ReactNode {
   const search =

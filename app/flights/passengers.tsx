@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PassengersScreen } from "@/presentation/flights/screens/PassengersScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const PassengersScreen = serviceScreen("PassengersScreen");
 
 export default function PassengersRoute(): ReactNode {
   const { offerId, total } = useLocalSearchParams<{

@@ -1,1 +1,3 @@
-export { TravellersScreen as default } from "@/presentation/flights/screens/TravellersScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("TravellersScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PurchaseHelpScreen } from "@/presentation/help/screens/PurchaseHelpScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const PurchaseHelpScreen = serviceScreen("PurchaseHelpScreen");
 
 export default function PurchaseHelpRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

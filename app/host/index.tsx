@@ -1,1 +1,3 @@
-export { HostDashboardScreen as default } from "@/presentation/hosting/screens/HostDashboardScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("HostDashboardScreen");

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { HostDashboardScreen } from "@/presentation/hosting/screens/HostDashboardScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const HostDashboardScreen = backOfficeScreen("HostDashboardScreen");
 
 export default function PayoutsRoute(): ReactNode {
   return <HostDashboardScreen firstTab="payouts" />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ThreadScreen } from "@/presentation/chat/screens/ThreadScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const ThreadScreen = serviceScreen("ThreadScreen");
 
 export default function ThreadRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { OrderTrackingScreen } from "@/presentation/orders/screens/OrderTrackingScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const OrderTrackingScreen = serviceScreen("OrderTrackingScreen");
 
 export default function OrderRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,3 @@
-export { MyOrdersScreen as default } from "@/presentation/orders/screens/MyOrdersScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("MyOrdersScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReportSentScreen } from "@/presentation/moderation/screens/ReportSentScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const ReportSentScreen = serviceScreen("ReportSentScreen");
 
 export default function ReportSentRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

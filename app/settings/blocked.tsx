@@ -1,1 +1,3 @@
-export { BlockedUsersScreen as default } from "@/presentation/moderation/screens/BlockedUsersScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("BlockedUsersScreen");

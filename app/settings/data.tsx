@@ -1,1 +1,3 @@
-export { StoredDataScreen as default } from "@/presentation/account/screens/StoredDataScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("StoredDataScreen");

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/presentation/account/screens/DeleteAccountScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("DeleteAccountScreen");

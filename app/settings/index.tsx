@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/presentation/account/screens/SettingsScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("SettingsScreen");

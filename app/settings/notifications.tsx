@@ -1,1 +1,3 @@
-export { NotificationChoicesScreen as default } from "@/presentation/account/screens/NotificationChoicesScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("NotificationChoicesScreen");

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { IdentifierScreen } from "@/presentation/account/screens/IdentifierScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const IdentifierScreen = serviceScreen("IdentifierScreen");
 
 export default function PhoneRoute(): ReactNode {
   return <IdentifierScreen method="phone" />;

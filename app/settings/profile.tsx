@@ -1,1 +1,3 @@
-export { PersonalDetailsScreen as default } from "@/presentation/account/screens/PersonalDetailsScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("PersonalDetailsScreen");

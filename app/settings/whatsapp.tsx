@@ -1,1 +1,3 @@
-export { WhatsAppScreen as default } from "@/presentation/whatsapp/screens/WhatsAppScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("WhatsAppScreen");

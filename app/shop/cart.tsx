@@ -1,1 +1,3 @@
-export { CartCheckoutScreen as default } from "@/presentation/shop/screens/CartCheckoutScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("CartCheckoutScreen");

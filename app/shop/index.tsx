@@ -1,1 +1,3 @@
-export { ShopScreen as default } from "@/presentation/shop/screens/ShopScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("ShopScreen");

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import type { TripParams } from "@/core/stays/search-criteria";
-import { StayScreen } from "@/presentation/stays/screens/StayScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const StayScreen = serviceScreen("StayScreen");
 
 export default function StayRoute(): ReactNode {
   const params = useLocalSearchParams<TripParams & { id: string }>();

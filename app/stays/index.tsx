@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import type { TripParams } from "@/core/stays/search-criteria";
-import { StaySearchScreen } from "@/presentation/stays/screens/StaySearchScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const StaySearchScreen = serviceScreen("StaySearchScreen");
 
 export default function StaySearchRoute(): ReactNode {
   const params = useLocalSearchParams<TripParams & { city?: string }>();

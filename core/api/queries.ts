@@ -1,4 +1,4 @@
-import type { QueryKey } from "@tanstack/react-query";
+import type { QueryKey, UseQueryOptions } from "@tanstack/react-query";
 import type { z } from "zod";
 import type { Endpoint, OutputOf, RequestOf } from "@/contract/endpoint";
 import { MAX_PAGE_SIZE, type Page } from "@/contract/page";
@@ -82,5 +82,22 @@ export function savedListQuery<E extends PagedEndpoint>(
         cursor = page.nextCursor;
       }
     },
+  };
+}
+
+/** Code loaded on demand. Unlike with `lazy`, a failed download is tried again and crashes no screen. */
+export function codeQuery<Code>(
+  name: string,
+  load: () => Promise<Code>,
+): UseQueryOptions<Code> {
+  return {
+    queryKey: ["code", name],
+    queryFn: load,
+    staleTime: "static",
+    gcTime: Infinity,
+    structuralSharing: false,
+    networkMode: "offlineFirst",
+    retry: true,
+    retryDelay: 3000,
   };
 }

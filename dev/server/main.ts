@@ -23,6 +23,7 @@ function startExpo(): () => void {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_UNSTABLE_HEADLESS: "1",
+        EXPO_NO_METRO_LAZY: "1",
         ...process.env,
         EXPO_PUBLIC_API_URL: publicUrl,
       },

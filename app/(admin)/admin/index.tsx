@@ -1,1 +1,3 @@
-export { AdminScreen as default } from "@/presentation/admin/screens/AdminScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("AdminScreen");

@@ -1,1 +1,3 @@
-export { ShippingScreen as default } from "@/presentation/shop-admin/screens/ShippingScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("ShippingScreen");

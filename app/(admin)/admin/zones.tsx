@@ -1,1 +1,3 @@
-export { ZonesScreen as default } from "@/presentation/shop-admin/screens/ZonesScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("ZonesScreen");

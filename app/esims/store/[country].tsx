@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { EsimPlansScreen } from "@/presentation/esims/screens/EsimPlansScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const EsimPlansScreen = serviceScreen("EsimPlansScreen");
 
 export default function EsimPlansRoute(): ReactNode {
   const { country, days } = useLocalSearchParams<{

@@ -1,1 +1,3 @@
-export { EsimStoreScreen as default } from "@/presentation/esims/screens/EsimStoreScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+export default serviceScreen("EsimStoreScreen");

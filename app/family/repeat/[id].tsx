@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { RepeatScreen } from "@/presentation/family/screens/RepeatScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const RepeatScreen = serviceScreen("RepeatScreen");
 
 export default function RepeatRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

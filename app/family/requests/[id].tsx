@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { RequestScreen } from "@/presentation/family/screens/RequestScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const RequestScreen = serviceScreen("RequestScreen");
 
 export default function RequestRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

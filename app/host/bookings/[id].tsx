@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { HostBookingScreen } from "@/presentation/hosting/screens/HostBookingScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const HostBookingScreen = backOfficeScreen("HostBookingScreen");
 
 export default function HostBookingRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,3 @@
-export { ListingFormScreen as default } from "@/presentation/hosting/screens/ListingFormScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("ListingFormScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ShopProductScreen } from "@/presentation/shop/screens/ShopProductScreen";
+import { serviceScreen } from "@/presentation/sections/on-demand";
+
+const ShopProductScreen = serviceScreen("ShopProductScreen");
 
 export default function ProductRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

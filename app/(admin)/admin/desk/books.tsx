@@ -1,1 +1,3 @@
-export { BooksScreen as default } from "@/presentation/desk/screens/BooksScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("BooksScreen");

@@ -1,1 +1,3 @@
-export { DeskScreen as default } from "@/presentation/desk/screens/DeskScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("DeskScreen");

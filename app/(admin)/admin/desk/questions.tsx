@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { PurchaseQueueScreen } from "@/presentation/desk/screens/PurchaseQueueScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const PurchaseQueueScreen = backOfficeScreen("PurchaseQueueScreen");
 
 export default function QuestionsRoute(): ReactNode {
   return <PurchaseQueueScreen name="help" />;

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { TransfersScreen } from "@/presentation/desk/screens/TransfersScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const TransfersScreen = backOfficeScreen("TransfersScreen");
 
 export default function RefundsRoute(): ReactNode {
   return <TransfersScreen kind="refund" />;

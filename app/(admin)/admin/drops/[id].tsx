@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { DropEditorScreen } from "@/presentation/shop-admin/screens/DropEditorScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const DropEditorScreen = backOfficeScreen("DropEditorScreen");
 
 export default function DropEditorRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,3 @@
-export { DropsScreen as default } from "@/presentation/shop-admin/screens/DropsScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("DropsScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PropertyReviewScreen } from "@/presentation/verification/screens/PropertyReviewScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const PropertyReviewScreen = backOfficeScreen("PropertyReviewScreen");
 
 export default function PropertyReviewRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,3 @@
-export { VerificationQueueScreen as default } from "@/presentation/verification/screens/VerificationQueueScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("VerificationQueueScreen");

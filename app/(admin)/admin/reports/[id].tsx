@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReportFileScreen } from "@/presentation/moderation/screens/ReportFileScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const ReportFileScreen = backOfficeScreen("ReportFileScreen");
 
 export default function ReportFileRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

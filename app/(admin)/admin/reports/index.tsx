@@ -1,1 +1,3 @@
-export { ReportQueueScreen as default } from "@/presentation/moderation/screens/ReportQueueScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+export default backOfficeScreen("ReportQueueScreen");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { HostCalendarScreen } from "@/presentation/hosting/screens/HostCalendarScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const HostCalendarScreen = backOfficeScreen("HostCalendarScreen");
 
 export default function HostCalendarRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

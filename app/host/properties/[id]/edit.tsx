@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ListingFormScreen } from "@/presentation/hosting/screens/ListingFormScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const ListingFormScreen = backOfficeScreen("ListingFormScreen");
 
 export default function EditListingRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { OwnPropertyScreen } from "@/presentation/hosting/screens/OwnPropertyScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const OwnPropertyScreen = backOfficeScreen("OwnPropertyScreen");
 
 export default function OwnPropertyRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

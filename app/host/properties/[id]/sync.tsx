@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { CalendarSyncScreen } from "@/presentation/hosting/screens/CalendarSyncScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const CalendarSyncScreen = backOfficeScreen("CalendarSyncScreen");
 
 export default function CalendarSyncRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PurchaseFileScreen } from "@/presentation/desk/screens/PurchaseFileScreen";
+import { backOfficeScreen } from "@/presentation/sections/on-demand";
+
+const PurchaseFileScreen = backOfficeScreen("PurchaseFileScreen");
 
 export default function PurchaseFileRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
