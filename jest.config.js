@@ -1,5 +1,5 @@
 const SHIPPED_AS_SOURCE =
-  "(jest-)?react-native|@react-native|expo|@expo|nativewind|@shopify/flash-list|standard-navigation|axios";
+  "(jest-)?react-native|@react-native|expo|@expo|nativewind|standard-navigation|axios";
 
 module.exports = {
   testTimeout: 120_000,

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { FlatList, Pressable, View } from "react-native";
 import { foldText } from "@/contract/rules/text";
 import { useTexts } from "../../hooks/useTexts";
 import { AppText } from "../AppText";
@@ -49,11 +48,11 @@ export function PickerSheet({
       <View className="px-4 pb-2">
         <SearchBox value={search} onChangeText={setSearch} />
       </View>
-      <FlashList
+      <FlatList
         data={matches}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         ListEmptyComponent={<EmptyState icon="search" title={t.noResults} />}
         renderItem={({ item }) => (
           <Pressable

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import type { LoadableList } from "../../hooks/useRead";
 import { EmptyState, type EmptyStateProps } from "../feedback/EmptyState";
@@ -27,7 +26,7 @@ export function ListScreen<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      <FlashList
+      <FlatList
         data={list.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -35,7 +34,7 @@ export function ListScreen<Item extends { id: string }>({
         )}
         contentContainerStyle={{ padding: 16 }}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         refreshControl={usePullToRefresh(list.refetch)}
         onEndReached={list.loadMore}
         ListHeaderComponent={

@@ -34,10 +34,6 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
-// FlashList draws nothing until it has been measured, which needs a real screen.
-jest.mock("@shopify/flash-list", () => ({
-  FlashList: jest.requireActual("react-native").FlatList,
-}));
 const mockView = (testID) =>
   function NativeView({ ref, ...props }) {
     const { View } = jest.requireActual("react-native");
