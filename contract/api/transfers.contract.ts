@@ -23,7 +23,7 @@ export const transferSchema = z.object({
   /** `orphaned`: whoever claimed it has left the staff. */
   claim: z.enum(["free", "mine", "taken", "orphaned"]),
   claimedBy: z.string().nullable(),
-  /** Given only to whoever holds the claim, so that nobody else can pay. */
+  /** Given only to whoever holds the claim. */
   destination: z
     .object({
       phone: z.string().nullable(),

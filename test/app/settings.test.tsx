@@ -1,8 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
 import { Linking } from "react-native";
 import { answerApi, refuse, tokensFor, user } from "./support/api-stand-in";
 import { launchApp } from "./support/launch-app";
+
+beforeEach(() => AsyncStorage.clear());
 
 async function confirmDeletion(answer) {
   answerApi({
