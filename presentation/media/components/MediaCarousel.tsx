@@ -16,6 +16,8 @@ interface Props {
   /** What the pictures show, for screen readers. */
   label: string;
   aspectRatio: number;
+  /** As for `Picture`, and for the first one only. */
+  previewWidth?: number;
   onPlay?(video: Media): void;
 }
 
@@ -23,6 +25,7 @@ export function MediaCarousel({
   media,
   label,
   aspectRatio,
+  previewWidth,
   onPlay,
 }: Props): ReactNode {
   const t = useTexts(mediaTexts);
@@ -31,6 +34,7 @@ export function MediaCarousel({
       key={item.url}
       url={item.url}
       width={400}
+      previewWidth={index === 0 ? previewWidth : undefined}
       label={`${label}, ${index + 1} / ${media.length}`}
       className="flex-1 items-center justify-center"
     >
@@ -55,7 +59,12 @@ export function MediaCarousel({
     >
       {isDeck ? (
         <>
-          <Picture url={media[0]?.url} width={400} className="flex-1" />
+          <Picture
+            url={media[0]?.url}
+            width={400}
+            previewWidth={previewWidth}
+            className="flex-1"
+          />
           <Suspense>
             <SwipeDeck key={slides.length} slides={slides} />
           </Suspense>

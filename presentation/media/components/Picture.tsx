@@ -13,6 +13,8 @@ interface Props {
   url: string | null | undefined;
   /** About how wide it is drawn, in points. This picks the file; `className` sets the box. */
   width: number;
+  /** The width at which the screen before drew it: that file shows until the sharper one arrives. */
+  previewWidth?: number;
   className: string;
   /** Leave out when the text beside it says the same. */
   label?: string;
@@ -23,27 +25,31 @@ interface Props {
 export function Picture({
   url,
   width,
+  previewWidth,
   className,
   label = "",
   children,
 }: Props): ReactNode {
-  const pixels = width * Math.min(PixelRatio.get(), MAX_DENSITY);
+  const density = Math.min(PixelRatio.get(), MAX_DENSITY);
+  const renderAt = (points: number | undefined, alt: string): ReactNode =>
+    url && points ? (
+      <Image
+        source={mediaAddress(pictureUrl(url, points * density))}
+        recyclingKey={url}
+        accessible={alt !== ""}
+        accessibilityLabel={alt}
+        cachePolicy="memory-disk"
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    ) : null;
   return (
     <View className={`overflow-hidden bg-line ${className}`}>
       <View className="absolute inset-0 items-center justify-center">
         <Icon name="image-outline" color="muted" />
       </View>
-      {url ? (
-        <Image
-          source={mediaAddress(pictureUrl(url, pixels))}
-          recyclingKey={url}
-          accessible={label !== ""}
-          accessibilityLabel={label}
-          cachePolicy="memory-disk"
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {renderAt(previewWidth, "")}
+      {renderAt(width, label)}
       {children}
     </View>
   );

@@ -11,6 +11,8 @@ import { Picture } from "@/presentation/media/components/Picture";
 import { PriceBadge } from "@/presentation/media/components/PriceBadge";
 import { LOW_STOCK, ONE_SIZE, shopTexts } from "../shop.texts";
 
+export const TILE_WIDTH = 180;
+
 export function ProductTile({ product }: { product: ShopProduct }): ReactNode {
   const t = useTexts(shopTexts);
   const { id, name, images, priceXof, stockBySize } = product;
@@ -22,7 +24,7 @@ export function ProductTile({ product }: { product: ShopProduct }): ReactNode {
 
   return (
     <Card className="grow" onPress={() => router.push(`/shop/product/${id}`)}>
-      <Picture url={images[0]} width={180} className="aspect-[4/5]">
+      <Picture url={images[0]} width={TILE_WIDTH} className="aspect-[4/5]">
         {units === 0 && (
           <View className="flex-1 items-center justify-center bg-ink/50">
             <View className="rounded-md bg-main px-3 py-1.5">

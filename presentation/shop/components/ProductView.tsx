@@ -29,6 +29,7 @@ import { LOW_STOCK, ONE_SIZE, shopTexts } from "../shop.texts";
 import { AddedSheet } from "./AddedSheet";
 import { BuyBar } from "./BuyBar";
 import { CartButton } from "./CartButton";
+import { TILE_WIDTH } from "./ProductTile";
 
 interface Props {
   product: ProductPage;
@@ -87,6 +88,7 @@ export function ProductView({ product, shopper, cart }: Props): ReactNode {
       <MediaCarousel
         media={images.map((url) => ({ type: "photo", url }))}
         label={name}
+        previewWidth={TILE_WIDTH}
         aspectRatio={isShortScreen ? 1.15 : 1}
       />
       <View className="gap-1">
