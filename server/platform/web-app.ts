@@ -4,7 +4,9 @@ import express, { type RequestHandler, type Router } from "express";
 
 /** The build's Brotli copies are a fifth smaller than compressing on the fly, and cost no CPU. */
 function preferBrotliCopy(root: string): RequestHandler {
-  const files = new Set(readdirSync(root, { recursive: true }));
+  const files = new Set(
+    readdirSync(root, { recursive: true, encoding: "utf8" }),
+  );
   return (request, response, next) => {
     const copy = `${request.path}.br`;
     if (files.has(path.join(".", copy)) && request.acceptsEncodings("br")) {
