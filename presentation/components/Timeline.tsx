@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { useLanguage } from "../hooks/useTexts";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";

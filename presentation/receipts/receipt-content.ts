@@ -5,7 +5,7 @@ import type { Language } from "@/contract/language";
 import { html } from "@/contract/rules/html";
 import { formatXof } from "@/contract/rules/money";
 import { factsTable, printedPage } from "@/core/documents/printed-page";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import type { Fact } from "../components/FactRows";
 import { receiptTexts } from "./receipts.texts";
 

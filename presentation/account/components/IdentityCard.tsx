@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { formatIdentifier } from "@/contract/api/auth.contract";
 import type { User } from "@/contract/api/users.contract";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Avatar } from "@/presentation/components/Avatar";
 import { Card } from "@/presentation/components/Card";

@@ -5,7 +5,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
-import { formatDay } from "@/helpers/dates";
+import { formatDay } from "@/contract/rules/dates";
 import { useLanguage, useTexts } from "../../hooks/useTexts";
 import { Button } from "../Button";
 import { commonTexts } from "../common.texts";

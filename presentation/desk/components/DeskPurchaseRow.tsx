@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { DeskPurchase } from "@/contract/api/desk.contract";
 import { formatXof } from "@/contract/rules/money";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Pill } from "@/presentation/components/Pill";
 import { RowCard } from "@/presentation/components/RowCard";

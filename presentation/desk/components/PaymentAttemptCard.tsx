@@ -6,7 +6,7 @@ import type {
 } from "@/contract/api/desk.contract";
 import { PAYMENT_METHOD_NAMES } from "@/contract/api/payments.contract";
 import { formatXof } from "@/contract/rules/money";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { CopyRow } from "@/presentation/components/CopyRow";

@@ -4,7 +4,7 @@ import { PAYMENT_METHOD_NAMES } from "@/contract/api/payments.contract";
 import type { Transfer } from "@/contract/api/transfers.contract";
 import { formatXof } from "@/contract/rules/money";
 import { claimTransfer } from "@/core/desk/desk.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { ConfirmButton } from "@/presentation/components/ConfirmButton";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { Difference, Reconciliation } from "@/contract/api/desk.contract";
 import { formatXof } from "@/contract/rules/money";
 import { reconcileNow, reconciliationQuery } from "@/core/desk/desk.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { FactRows } from "@/presentation/components/FactRows";

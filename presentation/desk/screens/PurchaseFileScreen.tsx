@@ -5,7 +5,7 @@ import { formatXof } from "@/contract/rules/money";
 import { formatPhone } from "@/contract/rules/phone";
 import { purchaseFileQuery } from "@/core/desk/desk.actions";
 import { answerHelpRequest } from "@/core/help/help.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { Card } from "@/presentation/components/Card";
 import { CopyRow } from "@/presentation/components/CopyRow";
 import { FactRows, type Fact } from "@/presentation/components/FactRows";

@@ -4,7 +4,7 @@ import type { EsimOrder } from "@/contract/api/esims.contract";
 import { formatDataSize } from "@/contract/rules/data-size";
 import { allowanceMb, formatPlan, isLowOnData } from "@/contract/rules/esim";
 import { countryName } from "@/helpers/countries";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { Notice } from "@/presentation/components/feedback/Notice";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { HelpRequest } from "@/contract/api/help.contract";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";

@@ -5,7 +5,7 @@ import {
   markNotificationsRead,
   openNotification,
 } from "@/core/notifications/notifications.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { IconDisc } from "@/presentation/components/Icon";
 import { ListScreen } from "@/presentation/components/layout/ListScreen";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Order } from "@/contract/api/orders.contract";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Card } from "@/presentation/components/Card";
 import { CopyRow } from "@/presentation/components/CopyRow";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { Order } from "@/contract/api/orders.contract";
 import { formatXof } from "@/contract/rules/money";
 import { productRoute } from "@/contract/rules/routes";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { Icon } from "@/presentation/components/Icon";
 import { RowCard } from "@/presentation/components/RowCard";
 import { useLanguage } from "@/presentation/hooks/useTexts";

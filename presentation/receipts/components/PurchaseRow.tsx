@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { Purchase } from "@/contract/api/purchases.contract";
 import { formatXof } from "@/contract/rules/money";
 import { checkoutRoute, receiptRoute } from "@/contract/rules/routes";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { RowCard } from "@/presentation/components/RowCard";
 import { useLanguage } from "@/presentation/hooks/useTexts";

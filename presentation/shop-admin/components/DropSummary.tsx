@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { ManagedDrop } from "@/contract/api/drop-editor.contract";
 import { formatNumber } from "@/contract/rules/money";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { Card } from "@/presentation/components/Card";
 import { FactRows } from "@/presentation/components/FactRows";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { managedDropsQuery } from "@/core/shop/shop-admin.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { Button } from "@/presentation/components/Button";
 import { ListScreen } from "@/presentation/components/layout/ListScreen";
 import { RowCard } from "@/presentation/components/RowCard";

@@ -5,7 +5,7 @@ import {
   type ShippingStatus,
 } from "@/contract/api/orders.contract";
 import { ordersAtQuery } from "@/core/shop/shop-admin.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { Segments } from "@/presentation/components/forms/Segments";
 import { ListScreen } from "@/presentation/components/layout/ListScreen";

@@ -4,7 +4,7 @@ import { formatXof } from "@/contract/rules/money";
 import { receiptRoute } from "@/contract/rules/routes";
 import { refreshQueries } from "@/core/api/query-client";
 import { walletHistoryQuery } from "@/core/wallet/wallet.actions";
-import { formatInstant } from "@/helpers/dates";
+import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
 import { ListScreen } from "@/presentation/components/layout/ListScreen";
 import { Section } from "@/presentation/components/layout/Section";
