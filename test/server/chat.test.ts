@@ -1,9 +1,9 @@
 import { expect, test, vi } from "vitest";
-import { dayInAbidjan, shiftDay } from "@/contract/rules/nights";
 import { ok, times } from "../support/api-client";
 import { historyOf, joinChat, openInquiry } from "../support/chat";
 import { deleteAccount } from "../support/desk";
 import { serveTests } from "../support/serve-tests";
+import { inDays } from "../support/stays";
 import { tracesOf } from "../support/traces";
 
 const server = await serveTests();
@@ -43,12 +43,11 @@ test("a plain message.send is stored before its ack, and reaches the recipient",
 
 test("asking again reopens the thread until a stay there has ended, and a booking keeps its own", async () => {
   const { id, guest, host, propertyId } = await openInquiry(server);
-  const checkIn = shiftDay(dayInAbidjan(server.clock.now()), 1);
   const { id: bookingId } = await ok(
     guest.post("/stay-bookings", {
       propertyId,
-      checkIn,
-      checkOut: shiftDay(checkIn, 1),
+      checkIn: inDays(server, 1),
+      checkOut: inDays(server, 2),
       guests: 1,
       rulesAccepted: true,
     }),

@@ -1,9 +1,9 @@
 import { expect, test, vi } from "vitest";
-import { dayInAbidjan, shiftDay } from "@/contract/rules/nights";
 import { CLOSE_UNAUTHORIZED } from "@/contract/socket";
 import { ok, times } from "../support/api-client";
 import { historyOf, joinChat, openInquiry } from "../support/chat";
 import { serveTests } from "../support/serve-tests";
+import { inDays } from "../support/stays";
 
 const server = await serveTests();
 const staff = await server.signUp({ role: "staff" });
@@ -14,10 +14,9 @@ const report = (user, targetType, targetId) =>
 const resolve = ({ id }, resolution, by = staff) =>
   by.post(`/admin/reports/${id}/resolve`, { resolution });
 
-const checkIn = shiftDay(dayInAbidjan(server.clock.now()), 30);
 const night = (offset) => ({
-  checkIn: shiftDay(checkIn, offset),
-  checkOut: shiftDay(checkIn, offset + 1),
+  checkIn: inDays(server, 30 + offset),
+  checkOut: inDays(server, 31 + offset),
   guests: 1,
 });
 const book = (guest, propertyId) =>
