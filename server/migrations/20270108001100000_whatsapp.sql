@@ -52,3 +52,4 @@ create table outgoing_messages (
 );
 create index on outgoing_messages (due_at) where due_at is not null;
 create index on outgoing_messages (created_at);
+create index on outgoing_messages (user_id, sender_id);

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
+import { sql, type Statement } from "./sql";
 
 /**
  * Finds work that has come due. Every process runs every sweep, so a sweep claims or locks
@@ -9,6 +10,14 @@ export interface Sweep {
   name: string;
   everySeconds: number;
   run(): Promise<unknown>;
+}
+
+/**
+ * Ends a `where` by locking the next batch that is due. Without the order, a generic plan expects
+ * a third of all rows to be due, and reads the whole table in place of the deadline's index.
+ */
+export function dueBatch(deadline: Statement, now: Date): Statement {
+  return sql`${deadline} <= ${now} order by ${deadline} limit 200 for no key update skip locked`;
 }
 
 /** Gives a function that stops the sweeps and waits for those under way. */

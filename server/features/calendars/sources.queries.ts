@@ -8,6 +8,7 @@ import {
 import { dayInAbidjan, type StayDates } from "@/contract/rules/nights";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 import type { CalendarReading } from "./ical";
 
 export interface Source {
@@ -92,6 +93,6 @@ export function deleteSource(
 export function claimDueSources(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update calendar_sources set refresh_at = ${nextRefresh(tx)}
-    where id in (select id from calendar_sources where refresh_at <= ${tx.now} limit 200 for update skip locked)
+    where id = any(array(select id from calendar_sources where ${dueBatch(sql`refresh_at`, tx.now)}))
     returning id`);
 }

@@ -94,7 +94,7 @@ export function claimDueNotices(tx: Transaction): Promise<DueNotice[]> {
   return tx.rows(sql`
     update conversation_members me set notify_at = null
     where (conversation_id, user_id) in (
-      select conversation_id, user_id from conversation_members where notify_at <= ${tx.now}
+      select conversation_id, user_id from conversation_members where notify_at <= ${tx.now} order by notify_at
       limit 50 for no key update skip locked)
     returning conversation_id, user_id, (select name from users where id = other_id) as sender_name,
       (select text from messages where ${isUnreadByMe} order by messages.seq desc limit 1)`);

@@ -35,8 +35,7 @@ function transfersSeenBy(staffId: string): Statement {
       end as destination
     from (${dueTransfers}) due
     join (${selectContacts}) contact on contact.id = user_id
-    left join transfer_claims on transfer_claims.id = due.id
-    left join users holder on holder.id = staff_id`;
+    left join users holder on holder.id = (select staff_id from transfer_claims where id = due.id)`;
 }
 
 export function findTransfer(

@@ -4,6 +4,7 @@ import { readActivation } from "@/contract/rules/esim";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql, type Statement } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 import type { EsimProfile, EsimUsage } from "./esim-supplier.interface";
 
 const statusAt = (now: Date): Statement =>
@@ -86,7 +87,7 @@ export function claimDueReadings(tx: Transaction): Promise<{ id: string }[]> {
     set next_read_at = ${nextReading(tx.now, statusAt(tx.now))}
     from purchases
     where purchases.id = esims.id
-      and esims.id in (select id from esims where next_read_at <= ${tx.now} limit 200 for no key update skip locked)
+      and esims.id = any(array(select id from esims where ${dueBatch(sql`next_read_at`, tx.now)}))
     returning esims.id`);
 }
 

@@ -5,6 +5,7 @@ import type {
 import type { TopUp } from "@/contract/api/topups.contract";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 import type { PurchaseRow } from "../purchases/purchases.queries";
 
 export type MonthlyRow = Omit<MonthlyTopUp, "title" | "detail"> &
@@ -62,9 +63,9 @@ export async function moveMonthlyOn(
 export function claimDueMonthly(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update monthly_topups set due_at = ${tx.now}::timestamptz + interval '5 minutes'
-    where id in (
-      select monthly.id from monthly_topups monthly join users on users.id = user_id
-      where due_at <= ${tx.now} and suspended_at is null limit 200 for update of monthly skip locked)
+    where id = any(array(
+      select id from monthly_topups
+      where (select suspended_at is null from users where id = user_id) and ${dueBatch(sql`due_at`, tx.now)}))
     returning id`);
 }
 

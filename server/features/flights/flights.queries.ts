@@ -7,6 +7,7 @@ import type { Page, PageQuery } from "@/contract/page";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 
 const selectBookings = sql`
   select id, seq, user_id, offer_id, pnr, ticket_numbers, segments, airports, cabin, bags, passengers,
@@ -86,7 +87,7 @@ export function claimBookingsToFollow(
 ): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update flight_bookings set follow_at = ${tx.now}::timestamptz + interval '5 minutes'
-    where id in (select id from flight_bookings where follow_at <= ${tx.now} limit 200 for no key update skip locked)
+    where id = any(array(select id from flight_bookings where ${dueBatch(sql`follow_at`, tx.now)}))
     returning id`);
 }
 

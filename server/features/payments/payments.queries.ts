@@ -2,6 +2,7 @@ import type { Payment, ProviderMethod } from "@/contract/api/payments.contract";
 import type { Connection, Transaction } from "@/server/platform/database";
 import type { RequestKey } from "@/server/platform/route";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 import type { Checkout, OpenedCheckout } from "./payment-provider.interface";
 
 export const PAYMENT_KEY_CONSTRAINT = "payments_request_key";
@@ -105,6 +106,6 @@ export function claimDueWatches(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update payments
     set watch_at = ${tx.now}::timestamptz + greatest((${tx.now}::timestamptz - checkout_expires_at) / 10, interval '5 minutes')
-    where id in (select id from payments where watch_at <= ${tx.now} limit 200 for update skip locked)
+    where id = any(array(select id from payments where ${dueBatch(sql`watch_at`, tx.now)}))
     returning id`);
 }

@@ -1,5 +1,6 @@
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 
 /** Gives false when the payment already has its refund. */
 export async function insertRefund(
@@ -46,9 +47,8 @@ export function markRefundDone(
 export function claimDueRefunds(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update refunds set retry_at = ${tx.now}::timestamptz + least(${tx.now}::timestamptz - created_at, interval '1 hour')
-    where payment_id in (
-      select payment_id from refunds where status = 'pending' and retry_at <= ${tx.now}
-      limit 200 for update skip locked)
+    where payment_id = any(array(
+      select payment_id from refunds where status = 'pending' and ${dueBatch(sql`retry_at`, tx.now)}))
     returning payment_id as id`);
 }
 

@@ -8,6 +8,7 @@ import type { Page, PageQuery } from "@/contract/page";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql, type Statement } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 
 export interface PayoutRow extends Payout {
   state: "scheduled" | "sending" | "manual" | "sent" | "failed";
@@ -76,7 +77,7 @@ export function advancePayout(
 export function claimDuePayouts(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update payouts set check_at = ${tx.now}::timestamptz + interval '2 minutes'
-    where id in (select id from payouts where check_at <= ${tx.now} limit 200 for update skip locked)
+    where id = any(array(select id from payouts where ${dueBatch(sql`check_at`, tx.now)}))
     returning id`);
 }
 

@@ -14,6 +14,7 @@ import { selectPage } from "@/server/platform/paging";
 import type { RequestKey } from "@/server/platform/route";
 import type { Numbered } from "@/server/platform/shared-read";
 import { sql } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 
 export interface PurchaseRow extends Omit<Purchase, "description"> {
   seq: number;
@@ -177,9 +178,8 @@ export function claimUndelivered(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     update purchases
     set check_at = ${tx.now}::timestamptz + least((${tx.now}::timestamptz - paid_at) / 3, interval '10 minutes')
-    where id in (
-      select id from purchases where state in ('paid', 'sending') and check_at <= ${tx.now}
-      limit 200 for no key update skip locked)
+    where id = any(array(
+      select id from purchases where state in ('paid', 'sending') and ${dueBatch(sql`check_at`, tx.now)}))
     returning id`);
 }
 

@@ -25,18 +25,15 @@ export async function listRemindedDrops(
   return rows.map(({ dropId }) => dropId);
 }
 
+/** Starts from the live drops, so that the reminders for a coming one are never read. */
 export function claimDueReminders(
   tx: Transaction,
 ): Promise<{ userId: string; title: string }[]> {
   return tx.rows(sql`
-    with due as (
-      select drop_id, user_id from drop_reminders
-      where drop_id = any(array(
-        select id from drops
-        where state = 'published' and starts_at <= ${tx.now} and coalesce(ends_at, 'infinity') > ${tx.now}))
-      limit 200 for update skip locked
-    )
-    delete from drop_reminders where (drop_id, user_id) in (table due)
+    delete from drop_reminders where ctid = any(array(
+      select due.ctid from drops, lateral (
+        select ctid from drop_reminders where drop_id = drops.id order by user_id limit 200 for update skip locked) due
+      where state = 'published' and starts_at <= ${tx.now} and coalesce(ends_at, 'infinity') > ${tx.now}))
     returning user_id, (select title from drops where id = drop_id)`);
 }
 
