@@ -1,6 +1,7 @@
 import { mediaIdOf } from "@/contract/rules/media-urls";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql, type Statement } from "@/server/platform/sql";
+import { dueBatch } from "@/server/platform/sweeps";
 import { unknownMedia } from "./media.texts";
 
 const aDayAfter = (now: Date): Statement =>
@@ -33,13 +34,16 @@ export async function attachMedia(
   tx: Transaction,
   { holderId, userId, urls, field, isOurs = false }: Attachment,
 ): Promise<void> {
+  const ownerId = isOurs ? null : userId;
+  // A host picks a new property's id, and could pick a product's.
+  const isHeld = sql`holder_id = ${holderId} and user_id is not distinct from ${ownerId}`;
   tx.queue(sql`
     update media set holder_id = null, discard_at = ${aDayAfter(tx.now)}
-    where holder_id = ${holderId} and url <> all(${urls})`);
+    where ${isHeld} and url <> all(${urls})`);
   const attached = await tx.run(sql`
-    update media set holder_id = ${holderId}, discard_at = null, user_id = case when not ${isOurs} then user_id end
+    update media set holder_id = ${holderId}, discard_at = null, user_id = ${ownerId}
     where id = any(${urls.map(mediaIdOf)}) and url = any(${urls})
-      and (holder_id = ${holderId} or (user_id = ${userId} and discard_at > ${tx.now}))`);
+      and ((${isHeld}) or (user_id = ${userId} and discard_at > ${tx.now}))`);
   if (attached !== urls.length) throw unknownMedia(field);
 }
 
@@ -52,6 +56,6 @@ export function discardMediaOf(tx: Transaction, userId: string): void {
 export function deleteDiscarded(tx: Transaction): Promise<{ id: string }[]> {
   return tx.rows(sql`
     delete from media
-    where id in (select id from media where discard_at <= ${tx.now} limit 200 for update skip locked)
+    where id = any(array(select id from media where ${dueBatch(sql`discard_at`, tx.now)}))
     returning id`);
 }
