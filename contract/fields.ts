@@ -16,11 +16,12 @@ export const byId = z.object({ id: idField });
 const isPlausibleYear = (date: string): boolean => /^(19|20)\d\d-/.test(date);
 /** A calendar day, `YYYY-MM-DD`. */
 export const dayField = z.string().trim().date().refine(isPlausibleYear);
-/** An ISO 8601 instant. */
+/** An ISO 8601 instant, as UTC. */
 export const instantField = z
   .string()
   .datetime({ offset: true })
-  .refine(isPlausibleYear);
+  .refine((instant) => isPlausibleYear(instant) && !isNaN(Date.parse(instant)))
+  .transform((instant) => new Date(instant).toISOString());
 
 /** One line of typed text. */
 export function lineField(max: number, min = 1): z.ZodType<string> {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { API_BASE } from "./endpoint";
+import { API_BASE, refusalSchema } from "./endpoint";
 
 export const SOCKET_PATH = `${API_BASE}/socket`;
 export const MAX_FRAME_BYTES = 16 * 1024;
@@ -31,10 +31,6 @@ export const connectionEvents = {
   /** Answers a refused frame, echoing its `clientId` if it had one. */
   refused: defineEvent(
     "error",
-    z.object({
-      code: z.string(),
-      message: z.string(),
-      clientId: z.string().optional(),
-    }),
+    refusalSchema.extend({ clientId: z.string().optional() }),
   ),
 };

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints, noInput, noOutput } from "../endpoint";
+import { problem } from "../field-messages";
 import { byId, idField, lineField, paragraphsField } from "../fields";
 import { pageOf, pageQuery } from "../page";
 import { defineEvent } from "../socket";
@@ -38,10 +39,19 @@ const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-const inquirySchema = z.union([
-  z.object({ bookingId: idField }),
-  z.object({ propertyId: idField }),
-]);
+const inquirySchema = z
+  .object({ bookingId: idField, propertyId: idField })
+  .partial()
+  .refine(
+    ({ bookingId, propertyId }) => bookingId ?? propertyId,
+    problem(
+      {
+        fr: "Indiquez un logement ou une réservation.",
+        en: "Name a property or a booking.",
+      },
+      "propertyId",
+    ),
+  );
 export type Inquiry = z.infer<typeof inquirySchema>;
 
 export const chatEvents = {

@@ -1,3 +1,5 @@
+import { normalize } from "./text";
+
 /** Letters that lose more than an accent (ICAO 9303, part 3). */
 const SPELLED_OUT: Record<string, string> = {
   Æ: "AE",
@@ -14,9 +16,7 @@ const APOSTROPHE_THEN_SPACE = /(\b[A-Z])['’]\s+/g;
 
 /** A name as a passport's machine zone has it, and so as a ticket must. Digits and other scripts remain. */
 export function printedName(typed: string): string {
-  return typed
-    .toUpperCase()
-    .normalize("NFD")
+  return normalize(typed.toUpperCase(), "NFD")
     .replace(/[ÆŒØÞÐĐŁ]/g, (letter) => SPELLED_OUT[letter] ?? letter)
     .replace(APOSTROPHE_THEN_SPACE, "$1")
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200f'‘’ʼ`´."()]/g, "")

@@ -1,4 +1,7 @@
-import type { z } from "zod";
+import { z } from "zod";
+
+/** A provider's id, as PostgreSQL can store and index it. */
+export const outsideId = z.string().regex(/^[ -~]{0,512}$/);
 
 export interface Reply {
   status: number;

@@ -40,8 +40,11 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
       );
     }
     if (response.headersSent) return void response.destroy();
+    // A file that is refused late, for its range, has already set its type and a year of caching.
     response
       .status(refusal.status)
+      .type("json")
+      .set("Cache-Control", "no-store")
       .json(refusal.toBody(languageOf(request, response.locals.language)));
   };
 }

@@ -41,9 +41,7 @@ export function onSocketEvent<Event extends SocketEvent>(
   return { event, handle };
 }
 
-const frameSchema = z
-  .object({ type: z.string(), clientId: z.string().optional() })
-  .passthrough();
+const frameSchema = z.object({ type: z.string() }).passthrough();
 type Frame = z.infer<typeof frameSchema>;
 
 function readFrame(data: RawData): Frame {
@@ -129,7 +127,7 @@ export function serveSockets(
       } else if (user)
         reply(connectionEvents.refused, {
           ...err.toBody(user.language),
-          clientId,
+          clientId: typeof clientId === "string" ? clientId : undefined,
         });
       else socket.close(CLOSE_UNAUTHORIZED);
     }

@@ -80,3 +80,7 @@ test("a notification opens only the app's own screens", () => {
   ];
   expect(routes.filter(isNotificationRoute)).toEqual(["/trips/flight/f1"]);
 });
+
+test("a letter keeps 30 accents at most, so that no text is slow to clean", () => {
+  expect(tidyLine(`x${"\u0301\u200b\u0316".repeat(25_000)}`)).toHaveLength(31);
+});

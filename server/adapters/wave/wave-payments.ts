@@ -4,7 +4,7 @@ import type {
   PaymentProvider,
 } from "@/server/features/payments/payment-provider.interface";
 import type { Clock } from "@/server/platform/clock";
-import { readJson } from "../outside-http";
+import { outsideId, readJson } from "../outside-http";
 import { createWaveApi, type WaveSettings } from "./wave-api";
 import { isSignedByWave, SIGNATURE_HEADER } from "./wave-signature";
 
@@ -15,18 +15,18 @@ const sessionPath = (id: string): string =>
   `${SESSIONS}/${encodeURIComponent(id)}`;
 
 const openedSchema = z.object({
-  id: z.string(),
+  id: outsideId,
   wave_launch_url: z.string().url(),
   when_expires: z.string().pipe(z.coerce.date()),
 });
 
 const sessionSchema = z.object({
-  id: z.string(),
-  amount: z.string().pipe(z.coerce.number().int().positive()),
+  id: outsideId,
+  amount: z.string().pipe(z.coerce.number().int().positive().safe()),
   currency: z.string(),
   checkout_status: z.string(),
   payment_status: z.string(),
-  transaction_id: z.string().nullish(),
+  transaction_id: outsideId.nullish(),
 });
 
 const eventSchema = z.object({
@@ -34,7 +34,8 @@ const eventSchema = z.object({
     "checkout.session.completed",
     "checkout.session.payment_failed",
   ]),
-  data: z.object({ id: z.string() }).passthrough(),
+  // The id goes into an address, where an empty one or dots would name another call.
+  data: z.object({ id: outsideId.regex(/[^.]/) }).passthrough(),
 });
 
 type SessionState = CheckoutResult | { status: "open" };
@@ -94,7 +95,9 @@ export function createWavePayments(
       const providerRef = event.data.id;
 
       if (event.type === "checkout.session.completed") {
-        const state = stateOf(sessionSchema.parse(event.data));
+        const session = sessionSchema.safeParse(event.data).data;
+        if (!session) return "unreadable";
+        const state = stateOf(session);
         return state.status === "paid" ? { ...state, providerRef } : "ignored";
       }
       // This tells of one attempt. A later one may have succeeded, with its own event still to come.

@@ -5,7 +5,7 @@ import type {
   DeliveryFailure,
   ReceivedMessage,
 } from "@/server/features/whatsapp/whatsapp-gateway.interface";
-import { readJson } from "../outside-http";
+import { outsideId, readJson } from "../outside-http";
 import { isTemporary } from "./error-codes";
 
 /** Nobody expects an answer to these. */
@@ -24,9 +24,9 @@ function listOf<Item>(
 }
 
 const messageSchema = z.object({
-  id: z.string(),
-  from: z.string().optional(),
-  from_user_id: z.string().optional(),
+  id: outsideId,
+  from: outsideId.optional(),
+  from_user_id: outsideId.optional(),
   timestamp: z.string().regex(/^\d{1,10}$/),
   type: z.string(),
   text: z.object({ body: z.string() }).optional(),
@@ -36,7 +36,7 @@ const messageSchema = z.object({
 });
 
 const failedStatusSchema = z.object({
-  id: z.string(),
+  id: outsideId,
   status: z.literal("failed"),
   errors: listOf(z.object({ code: z.number() })),
 });

@@ -41,12 +41,11 @@ export function findParties(
   userId: string,
   inquiry: Inquiry,
 ): Promise<Parties | undefined> {
-  const subject =
-    "bookingId" in inquiry
-      ? sql`
+  const subject = inquiry.bookingId
+    ? sql`
         select property_id, guest_id, host_id, least(ends_at, ${tx.now}) as asked_at from stay_bookings
         where id = ${inquiry.bookingId} and (guest_id = ${userId} or (host_id = ${userId} and confirmed_at is not null))`
-      : sql`
+    : sql`
         select id as property_id, ${userId}::uuid as guest_id, host_id, ${tx.now}::timestamptz as asked_at
         from properties where id = ${inquiry.propertyId} and ${isBookable}`;
   return tx.first(sql`

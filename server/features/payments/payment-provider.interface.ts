@@ -54,11 +54,11 @@ export interface PaymentProvider {
     request: CheckoutRequest,
     signal: AbortSignal,
   ): Promise<OpenedCheckout>;
-  /** Authenticates the call before anything else. */
+  /** Authenticates the call before anything else. An unreadable event is refused, so the provider sends it again. */
   readWebhook(
     webhook: Webhook,
     signal: AbortSignal,
-  ): Promise<PaymentEvent | "ignored" | "forged">;
+  ): Promise<PaymentEvent | "ignored" | "unreadable" | "forged">;
   readCheckout(
     checkout: Checkout,
     signal: AbortSignal,

@@ -46,6 +46,10 @@ export function paymentWebhooks(
             en: "Invalid signature.",
           });
         }
+        if (event === "unreadable") {
+          log.warn({ method }, "signed webhook that cannot be read");
+          return void response.sendStatus(400);
+        }
         if (event !== "ignored") await settlement.settle(method, event);
         response.end();
       },

@@ -11,7 +11,8 @@ export function askForAmount(
   language: Language,
 ): string | undefined {
   const { min, max } = TOP_UP_LIMITS[kind];
-  if (amount >= min && amount <= max) return undefined;
+  if (Number.isInteger(amount) && amount >= min && amount <= max)
+    return undefined;
   const t = chatTexts[language];
   const question = t.whichAmount(
     formatNumber(min, language),
