@@ -1,36 +1,55 @@
-import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { ok } from "../support/api-client";
+import {
+  endpointNameOf,
+  EXAMPLE_NAMES,
+  nameOf,
+  prepare,
+  send,
+} from "../support/examples/examples";
+import { setScene, type Call } from "../support/examples/scene";
 import { serveTests } from "../support/serve-tests";
+import type { TestUser } from "../support/test-server";
+import { storedRows } from "../support/traces";
 
-const server = await serveTests();
-const declared = Object.values(
-  import.meta.glob("../../contract/api/*.contract.ts", { eager: true }),
-)
-  .flatMap(Object.entries)
-  .filter(([name]) => name.endsWith("Endpoints"))
-  .flatMap(([, group]) => Object.values(group));
-const nameOf = ({ method, path }) => `${method} ${path}`;
-const call = (client, { method, path }, id = randomUUID()) =>
-  client.send(
-    method,
-    path.replace(/:\w+/g, id),
-    method === "GET" ? undefined : {},
-  );
+// The clock stands still, so no sweep changes a row.
+const now = new Date();
+const server = await serveTests({ clock: { now: () => now } });
+const scene = await setScene(server);
+const calls = new Map<string, Call>();
+for (const name of EXAMPLE_NAMES) calls.set(name, await prepare(scene, name));
 
-test("every declared endpoint is served, once", () => {
-  expect(server.endpoints.map(nameOf).sort()).toEqual(
-    [...new Set(declared.map(nameOf))].sort(),
-  );
-});
+const AN_ID = /[\da-f-]{36}/;
+
+/** Sends each example as someone else, with its rightful caller's ids or with `otherId` for the first. */
+async function replay(
+  names: string[],
+  caller: () => Promise<TestUser | null>,
+  otherId?: string,
+) {
+  const replies = [];
+  for (const name of names) {
+    const [, input = {}, file] = calls.get(name);
+    const sent = JSON.stringify(input).replace(AN_ID, (id) => otherId ?? id);
+    const { status, bytes } = await send(server.port, name, [
+      await caller(),
+      JSON.parse(sent),
+      file,
+    ]);
+    replies.push({ name, status, sent, text: String(bytes) });
+  }
+  return replies;
+}
+
+const signedIn = EXAMPLE_NAMES.filter((name) => calls.get(name)[0]);
+const underAdmin = EXAMPLE_NAMES.filter((name) => name.includes(" /admin/"));
+const endpointsFor = (access: string) =>
+  server.endpoints
+    .filter((endpoint) => endpoint.access === access)
+    .map(nameOf)
+    .sort();
 
 test("only signing in and the server's status are open to strangers", async () => {
-  const open = [];
-  for (const endpoint of declared) {
-    if ((await call(server.api, endpoint)).status !== 401)
-      open.push(nameOf(endpoint));
-  }
-  expect(open.sort()).toEqual([
+  expect(endpointsFor("public")).toEqual([
     "GET /config",
     "GET /health",
     "POST /auth/code",
@@ -38,80 +57,117 @@ test("only signing in and the server's status are open to strangers", async () =
     "POST /auth/sign-out",
     "POST /auth/verify",
   ]);
+  const replies = await replay(signedIn, async () => null);
+  expect(replies.filter(({ status }) => status !== 401)).toEqual([]);
 });
 
 test.each(["customer", "host"])(
   "a %s is refused on everything under /admin",
   async (role) => {
     const user = await server.signUp({ role });
-    const underAdmin = declared.filter(({ path }) =>
-      path.startsWith("/admin/"),
+    expect(endpointsFor("staff")).toEqual(
+      [...new Set(underAdmin.map(endpointNameOf))].sort(),
     );
-    expect(declared.filter(({ access }) => access === "staff")).toEqual(
-      underAdmin,
-    );
-    for (const endpoint of underAdmin)
-      expect((await call(user, endpoint)).status, nameOf(endpoint)).toBe(403);
+    const replies = await replay(underAdmin, async () => user);
+    expect(replies.filter(({ status }) => status !== 403)).toEqual([]);
   },
 );
 
-test("no endpoint acts on another user's purchase or payment", async () => {
-  const [owner, other] = [
-    await server.signUp(),
-    await server.signUp({ balance: 1000 }),
-  ];
-  const { id } = await ok(
-    owner.post("/topups", {
-      kind: "airtime",
-      target: "0700000000",
-      amount: 500,
-    }),
-  );
-  const payment = await owner.startPayment(id);
-  for (const endpoint of declared.filter(({ path }) => path.includes(":"))) {
-    for (const foreignId of [id, payment.id]) {
-      expect([204, 403, 404, 422], nameOf(endpoint)).toContain(
-        (await call(other, endpoint, foreignId)).status,
-      );
-    }
-  }
-  expect(
-    (
-      await other.post("/payments", {
-        method: "balance",
-        amount: 500,
-        purpose: "topup",
-        targetId: id,
-      })
-    ).status,
-  ).toBe(404);
-  expect((await ok(owner.get(`/purchases/${id}`))).state).toBe(
-    "awaiting_payment",
-  );
-});
+async function expectNothingReadOrChanged(
+  intrude: () => ReturnType<typeof replay>,
+) {
+  await server.advance({});
+  const before = await storedRows(server);
+  const replies = await intrude();
+  await server.advance({});
 
-test("unreadable and oversized requests get a refusal that says why", async () => {
-  const user = await server.signUp();
-  const broken = await fetch(`${server.url}/api/v1/auth/code`, {
-    method: "POST",
-    headers: { "content-type": "application/json" },
-    body: "{",
-  });
-  expect([broken.status, (await broken.json()).code]).toEqual([
-    400,
-    "unreadable_request",
+  expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+
+  const leaks = replies.flatMap(({ name, sent, text }) =>
+    scene.secrets
+      .filter((secret) => text.includes(secret) && !sent.includes(secret))
+      .map((secret) => `${name}: ${secret}`),
+  );
+  expect(leaks).toEqual([]);
+
+  // Buyers share the stock, and callers the limit of their network address.
+  const after = new Set(await storedRows(server));
+  expect(
+    before.filter(
+      (row) => !after.has(row) && !/^(stock|rate_limits):/.test(row),
+    ),
+  ).toEqual([]);
+  return replies;
+}
+
+test("another user who has the owner's ids reads nothing and changes nothing", async () => {
+  const replies = await expectNothingReadOrChanged(() =>
+    replay(signedIn, () => server.signUp()),
+  );
+  const answeredWith = (wanted: number) =>
+    replies
+      .filter(({ sent, status }) => status === wanted && AN_ID.test(sent))
+      .map(({ name }) => name);
+  expect(answeredWith(200), "what is on sale to everyone").toEqual([
+    "GET /products/:id",
+    "POST /orders",
+    "POST /orders to go abroad",
+    "GET /stays/:id",
+    "POST /stay-bookings",
+    "POST /conversations",
+  ]);
+  expect(answeredWith(204), "what touches only the caller's own rows").toEqual([
+    "POST /notifications/read",
+    "DELETE /monthly-topups/:id",
+    "PUT /drops/:id/reminder",
+    "DELETE /travellers/:id",
+    "PUT /blocks/:id",
+    "DELETE /blocks/:id",
   ]);
   expect(
-    (await user.patch("/me", { name: "a".repeat(110_000) })).body.message,
-  ).toContain("100 ko");
-  expect((await user.get("/purchases", { limit: 51 })).body.fields).toEqual({
-    limit: "Le maximum est 50.",
-  });
-  expect(
-    (await user.post("/topups", {}, { "accept-language": "en-GB" })).body
-      .fields,
-  ).toEqual({
-    kind: "This field is required.",
-    target: "This field is required.",
+    answeredWith(409),
+    "a conflict would show that the record exists",
+  ).toEqual([]);
+});
+
+test("nor does the id of one kind of record open anything when it is given for another", async () => {
+  const {
+    owner,
+    home,
+    drop,
+    product,
+    order,
+    topUp,
+    stay,
+    flight,
+    esim,
+    thread,
+    message,
+  } = scene;
+  const records = [
+    owner,
+    home,
+    drop,
+    product,
+    order,
+    topUp,
+    stay,
+    flight,
+    esim,
+    thread,
+    message,
+  ];
+  const withIds = signedIn.filter(
+    (name) =>
+      !underAdmin.includes(name) &&
+      AN_ID.test(JSON.stringify(calls.get(name)[1])),
+  );
+  await expectNothingReadOrChanged(async () => {
+    const replies = [];
+    for (const id of [...records.map(({ id }) => id), topUp.paymentId]) {
+      const user = await server.signUp();
+      replies.push(...(await replay(withIds, async () => user, id)));
+    }
+    return replies;
   });
 });

@@ -1,23 +1,39 @@
 import type { TestServer } from "./test-server";
 
 /**
- * Lists each "table: text" where one of the texts is stored. The tables come from the database,
- * so a later feature is searched too. The stand-ins' schema is the outside world.
+ * Every row, as "table: JSON". The tables come from the database, so a later feature's are read too.
+ * The stand-ins' schema is the outside world.
  */
-export async function tracesOf({ db }: TestServer, texts: string[]) {
+export async function storedRows({ db }: TestServer): Promise<string[]> {
   const tables = await db.pool.query(`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema', 'stand_in') order by name`);
-  const traces = [];
+    where schemaname not in ('pg_catalog', 'information_schema', 'stand_in')
+    order by name`);
+  const stored = [];
   for (const { name } of tables.rows) {
     const { rows } = await db.pool.query(
-      `select wanted from unnest($1::text[]) wanted
-       where exists (select from ${name} stored where strpos(lower(row_to_json(stored.*)::text), lower(wanted)) > 0)`,
-      [texts],
+      `select row_to_json(stored.*)::text as json from ${name} stored`,
     );
-    traces.push(
-      ...rows.map(({ wanted }) => `${name.replace("public.", "")}: ${wanted}`),
+    stored.push(
+      rows.map(({ json }) => `${name.replace("public.", "")}: ${json}`),
     );
   }
-  return traces;
+  return stored.flat();
+}
+
+/** Lists each "table: text" where one of the texts is stored. */
+export async function tracesOf(server: TestServer, texts: string[]) {
+  const tables = new Map<string, string>();
+  for (const row of await storedRows(server)) {
+    const [table] = row.split(":", 1);
+    tables.set(
+      table,
+      (tables.get(table) ?? "") + row.slice(table.length).toLowerCase(),
+    );
+  }
+  return [...tables].flatMap(([table, content]) =>
+    texts
+      .filter((text) => content.includes(text.toLowerCase()))
+      .map((text) => `${table}: ${text}`),
+  );
 }
