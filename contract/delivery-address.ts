@@ -26,7 +26,7 @@ export const abidjanAddressSchema = z.object({
 });
 export type AbidjanAddress = z.infer<typeof abidjanAddressSchema>;
 
-export const abroadAddressSchema = z
+const abroadAddressSchema = z
   .object({
     name: lineField(80),
     phone: lineField(40),

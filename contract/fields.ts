@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { problem } from "./field-messages";
 import { inEachLanguage } from "./language";
+import { readCountry } from "./rules/countries";
 import { formatXof, parseWholeNumber } from "./rules/money";
 import {
   isCountryCode,
@@ -72,11 +73,11 @@ export function amountField(min: number, max: number): NumberField {
   );
 }
 
-/** An ISO 3166 two-letter code. */
+/** An ISO 3166 two-letter code, given as such or by name. */
 export const countryField = z
   .string()
   .trim()
-  .toUpperCase()
+  .transform(readCountry)
   .refine(
     (code): boolean => isCountryCode(code),
     problem({ fr: "Choisissez un pays.", en: "Choose a country." }),

@@ -5,6 +5,7 @@ import { byId, lineField } from "../fields";
 import { pageOf, pageQuery } from "../page";
 import { helpRequestSchema } from "./help.contract";
 import { paymentSchema } from "./payments.contract";
+import { PAYOUT_STATES } from "./payouts.contract";
 import { purchaseSchema } from "./purchases.contract";
 import { transferSchema } from "./transfers.contract";
 
@@ -68,7 +69,7 @@ const purchaseFileSchema = z.object({
     .object({
       id: z.string(),
       amount: count,
-      state: z.enum(["scheduled", "sending", "manual", "sent", "failed"]),
+      state: z.enum(PAYOUT_STATES),
       reference: z.string().nullable(),
     })
     .optional(),

@@ -95,8 +95,6 @@ const familySchema = z.object({
 });
 export type Family = z.infer<typeof familySchema>;
 
-const created = z.object({ id: z.string() });
-
 export const familyEndpoints = defineEndpoints({
   get: {
     method: "GET",
@@ -112,7 +110,7 @@ export const familyEndpoints = defineEndpoints({
     access: "user",
     summary: "Save a relative",
     input: relativeFields,
-    output: created,
+    output: byId,
   },
   editRelative: {
     method: "PUT",
@@ -160,7 +158,7 @@ export const familyEndpoints = defineEndpoints({
     access: "user",
     summary: "Repeat a successful top-up every month, or change how it repeats",
     input: monthlyFields,
-    output: created,
+    output: byId,
   },
   stopMonthly: {
     method: "DELETE",

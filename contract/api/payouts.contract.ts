@@ -6,6 +6,15 @@ import { codeField, codeSentSchema } from "./auth.contract";
 
 export const PAYOUT_METHODS = ["wave", "orange_money"] as const;
 
+/** Finer than the `status` that a host sees. A manual payout waits for staff. */
+export const PAYOUT_STATES = [
+  "scheduled",
+  "sending",
+  "manual",
+  "sent",
+  "failed",
+] as const;
+
 export const payoutAccountForm = z.object({
   method: z.enum(PAYOUT_METHODS),
   phone: ivorianMobileField,

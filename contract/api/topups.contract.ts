@@ -10,6 +10,7 @@ import {
 } from "../fields";
 import { pageOf, pageQuery } from "../page";
 import { MOBILE_OPERATORS } from "../rules/phone";
+import { tidyReference } from "../rules/text";
 
 export const TOP_UP_KINDS = ["airtime", "data", "electricity", "bill"] as const;
 export type TopUpKind = (typeof TOP_UP_KINDS)[number];
@@ -21,12 +22,9 @@ export const TOP_UP_LIMITS: Record<TopUpKind, { min: number; max: number }> = {
   bill: { min: 100, max: 1_000_000 },
 };
 
-const withoutSeparators = (typed: string): string =>
-  typed.replace(/[\s.-]/g, "").toUpperCase();
-
 export const meterField = z
   .string()
-  .transform(withoutSeparators)
+  .transform(tidyReference)
   .refine(
     (meter) => /^(\d{11}|\d{13})$/.test(meter),
     problem({
@@ -37,7 +35,7 @@ export const meterField = z
 
 const customerNumberField = z
   .string()
-  .transform(withoutSeparators)
+  .transform(tidyReference)
   .refine(
     (number) => /^[A-Z0-9/]{4,30}$/.test(number),
     problem({
@@ -69,7 +67,7 @@ export const topUpRequestSchema = z
     target: z.string(),
     /** A data bundle has its own price, so there the amount is optional and only compared. */
     amount: z.union([z.number(), z.string()]).optional(),
-    /** Needed for a bill. Otherwise the number's prefix, or the power company, by default. */
+    /** An id or a name, needed for a bill. The default is that of the number's prefix, or the power company. */
     operator: operatorField.optional(),
     bundleId: lineField(60, 0).optional(),
   })

@@ -4,6 +4,7 @@ import { problem } from "../field-messages";
 import { byId, countryField, dayField } from "../fields";
 import { pageOf, pageQuery } from "../page";
 import { printedName } from "../rules/passport";
+import { tidyReference } from "../rules/text";
 
 /** Airlines take only these two. */
 export const PASSPORT_SEXES = ["female", "male"] as const;
@@ -37,9 +38,7 @@ export const identitySchema = z.object({
   sex: z.enum(PASSPORT_SEXES),
   birthDate: pickedDayField,
   nationality: countryField,
-  passportNumber: z
-    .string()
-    .transform((typed) => typed.replace(/[\s.-]/g, "").toUpperCase()),
+  passportNumber: z.string().transform(tidyReference),
   passportExpiry: pickedDayField,
 });
 /** A person as their passport has them. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineEndpoints, noInput } from "../endpoint";
 import { countryField, lineField } from "../fields";
 import { LANGUAGES } from "../language";
+import { foldText } from "../rules/text";
 
 export const GENDERS = [
   "male",
@@ -43,7 +44,12 @@ export type User = z.infer<typeof userSchema>;
 export const profileSchema = z.object({
   name: lineField(80),
   country: countryField,
-  gender: z.enum(GENDERS).nullish(),
+  gender: z
+    .string()
+    .transform((typed) => foldText(typed).replace(/ /g, "_"))
+    .pipe(z.enum(GENDERS))
+    .describe(`One of ${GENDERS.join(", ")}.`)
+    .nullish(),
 });
 
 export const userEndpoints = defineEndpoints({

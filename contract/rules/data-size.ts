@@ -8,3 +8,12 @@ export function formatDataSize(megabytes: number, language: Language): string {
   const gigabytes = String(Math.floor((megabytes * 10) / MB_PER_GB) / 10);
   return `${language === "fr" ? gigabytes.replace(".", ",") : gigabytes}\u00a0G${byte}`;
 }
+
+/** `5 Go · 30 jours`. */
+export function formatAllowance(
+  { dataMb, days }: { dataMb: number; days: number },
+  language: Language,
+): string {
+  const unit = (language === "fr" ? "jour" : "day") + (days > 1 ? "s" : "");
+  return `${formatDataSize(dataMb, language)} · ${days} ${unit}`;
+}

@@ -1,5 +1,5 @@
 import type { Language } from "../language";
-import { formatDataSize, MB_PER_GB } from "./data-size";
+import { formatAllowance, MB_PER_GB } from "./data-size";
 
 export interface ActivationParts {
   smdpAddress: string;
@@ -28,12 +28,12 @@ export function isLowOnData(
   return remainingMb <= allowanceMb(plan) * LOW_DATA_SHARE;
 }
 
-/** `5 Go · 30 jours`. */
 export function formatPlan(
   plan: { dataGb: number; days: number },
   language: Language,
 ): string {
-  const unit =
-    (language === "fr" ? "jour" : "day") + (plan.days > 1 ? "s" : "");
-  return `${formatDataSize(allowanceMb(plan), language)} · ${plan.days} ${unit}`;
+  return formatAllowance(
+    { dataMb: allowanceMb(plan), days: plan.days },
+    language,
+  );
 }

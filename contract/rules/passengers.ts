@@ -9,7 +9,7 @@ import type { Localized } from "../language";
 import { lastJourney, localDay } from "./itinerary";
 import { passportValidity, wholeMonths } from "./passport";
 
-export const PARTY_KEYS = {
+const PARTY_KEYS = {
   adult: "adults",
   child: "children",
   infant: "infants",

@@ -24,3 +24,8 @@ export function foldText(text: string): string {
     .replace(/[^a-z0-9]+/g, " ")
     .trim();
 }
+
+/** A meter, customer or passport number, without the separators that people copy with it. */
+export function tidyReference(typed: string): string {
+  return typed.replace(/[\s.-]/g, "").toUpperCase();
+}

@@ -55,7 +55,7 @@ create table orders (
   zone text not null check (zone in ('abidjan', 'international')),
   address jsonb not null,
   delivery_fee integer not null,
-  -- Its stock has been given back.
+  -- It failed or was refunded. Unless it had shipped, its stock has been given back.
   released boolean not null default false,
   tracking text,
   shipped_at timestamptz,

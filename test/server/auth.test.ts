@@ -150,3 +150,17 @@ test("the log holds no code or number", async () => {
     new RegExp(`\\b${code}\\b|0500000007`),
   );
 });
+
+test("a profile's country and gender can be given in words", async () => {
+  const user = await server.signUp();
+  const save = (changes) => ok(user.patch("/me", changes));
+  expect((await save({ country: " cote d'ivoire" })).country).toBe("CI");
+  expect((await save({ country: "Belgique" })).country).toBe("BE");
+  expect((await save({ country: "GERMANY" })).country).toBe("DE");
+  expect((await save({ gender: "Prefer not to say" })).gender).toBe(
+    "prefer_not_to_say",
+  );
+  expect(
+    (await user.patch("/me", { country: "Atlantide" })).body.fields,
+  ).toEqual({ country: "Choisissez un pays." });
+});

@@ -165,3 +165,12 @@ test("a review is asked for after a success, at most once in 90 days", async () 
   await server.advance({ days: 2 });
   expect(await asks(await buy(user, airtime))).toBe(true);
 });
+
+test("a biller can be named as the refusal spells it", async () => {
+  const user = await server.signUp();
+  const bill = { kind: "bill", target: "123456789", amount: 5000 };
+  expect((await user.post("/topups", bill)).body.message).toContain("Canal+");
+  expect(
+    await ok(user.post("/topups", { ...bill, operator: "Canal+" })),
+  ).toMatchObject({ operator: "canal" });
+});

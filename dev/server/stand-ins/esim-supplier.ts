@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { getCountries } from "libphonenumber-js/mobile";
 import type { EsimPlan } from "@/contract/api/esims.contract";
 import { allowanceMb } from "@/contract/rules/esim";
@@ -7,6 +7,7 @@ import type {
   EsimSupplier,
   EsimUsage,
 } from "@/server/features/esims/esim-supplier.interface";
+import { randomText } from "./random-text";
 import type { Records } from "./records";
 
 /** The destinations whose plans show a supplier's less common answers. */
@@ -55,11 +56,9 @@ function newProfile({
   country,
 }: EsimPlan): Extract<EsimResult, { status: "delivered" }> {
   const matchingId = Array.from({ length: 4 }, () =>
-    randomBytes(2).toString("hex"),
-  )
-    .join("-")
-    .toUpperCase();
-  const iccid = `8900${Array.from({ length: 15 }, () => randomInt(10)).join("")}`;
+    randomText(4, "0123456789ABCDEF"),
+  ).join("-");
+  const iccid = `8900${randomText(15)}`;
   const activation = `LPA:1$smdp.somogo.test$${matchingId}`;
   return {
     status: "delivered",

@@ -8,6 +8,7 @@ import type {
 } from "@/server/features/flights/flight-supplier.interface";
 import type { Clock } from "@/server/platform/clock";
 import { searchBehind, timetableOffers } from "./flight-offers";
+import { randomText } from "./random-text";
 import type { Records } from "./records";
 
 export const REFUSED_SURNAME = "REFUS";
@@ -30,9 +31,6 @@ export function flightBooks(
     surcharges: records("flight-surcharges"),
   };
 }
-
-const draw = (length: number, alphabet: string): string =>
-  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join("");
 
 export function standInFlightSupplier(
   { tickets, news, surcharges }: FlightBooks,
@@ -70,11 +68,11 @@ export function standInFlightSupplier(
           gate: null,
         })),
       });
-      const stock = draw(7, "0123456789");
+      const stock = randomText(7);
       const serial = randomInt(100_000, 900_000);
       const result = await tickets.setOnce(reference, {
         status: "delivered",
-        pnr: draw(6, "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"),
+        pnr: randomText(6, "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"),
         ticketNumbers: passengers.map((_, index) => stock + (serial + index)),
       });
       if (surnames.includes(TIMEOUT_SURNAME))

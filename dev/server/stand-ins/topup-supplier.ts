@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import type { TopUpCatalogue } from "@/contract/api/topups.contract";
 import { MOBILE_OPERATORS } from "@/contract/rules/phone";
 import type {
@@ -6,6 +5,7 @@ import type {
   TopUpResult,
   TopUpSupplier,
 } from "@/server/features/topups/topup-supplier.interface";
+import { randomText } from "./random-text";
 import type { Records } from "./records";
 
 const THREE_TOKEN_METER = "04123456784";
@@ -43,17 +43,13 @@ export const topUpCatalogue: TopUpCatalogue = {
   ),
 };
 
-const newToken = (): string =>
-  Array.from({ length: 20 }, () => randomInt(10)).join("");
-
 function carryOut({ kind, target, amount }: TopUpOrder): TopUpResult {
   if (amount % 100 === 44) return { status: "refused" };
   if (kind !== "electricity") return { status: "delivered" };
   return {
     status: "delivered",
-    codes: Array.from(
-      { length: target === THREE_TOKEN_METER ? 3 : 1 },
-      newToken,
+    codes: Array.from({ length: target === THREE_TOKEN_METER ? 3 : 1 }, () =>
+      randomText(20),
     ),
     kwh: Math.round(amount / 1.32) / 100,
   };

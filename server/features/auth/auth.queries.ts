@@ -3,7 +3,7 @@ import type { Connection, Transaction } from "@/server/platform/database";
 import type { Caller } from "@/server/platform/route";
 import type { Numbered } from "@/server/platform/shared-read";
 import { sql } from "@/server/platform/sql";
-import { identifierColumn } from "../users/users.queries";
+import { identifierColumn, isActive } from "../users/users.queries";
 
 export interface Session {
   id: string;
@@ -11,8 +11,6 @@ export interface Session {
   generation: number;
   role: Role;
 }
-
-const accountIsActive = sql`users.deleted_at is null and users.suspended_at is null`;
 
 export async function insertCode(
   connection: Connection,
@@ -92,7 +90,7 @@ export function rotateSession(
     update sessions set generation = ${next}, expires_at = ${expiresAt}
     from users
     where sessions.id = ${presented.id} and generation in (${presented.generation}, ${next})
-      and expires_at > ${now} and users.id = user_id and ${accountIsActive}
+      and expires_at > ${now} and users.id = user_id and ${isActive()}
     returning sessions.id, user_id, generation, role`);
 }
 
@@ -103,7 +101,7 @@ export function findCallers(
   return connection.rows(sql`
     select * from unnest((select ${sessionIds}::uuid[])) with ordinality wanted (session_id), lateral (
       select users.id, role, language from sessions join users on users.id = user_id
-      where sessions.id = session_id and ${accountIsActive} limit 1) caller`);
+      where sessions.id = session_id and ${isActive()} limit 1) caller`);
 }
 
 export function deleteSession(

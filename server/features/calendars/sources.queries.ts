@@ -66,7 +66,7 @@ export function replaceSource(
       synced_at = excluded.synced_at, refresh_at = excluded.refresh_at, failure = null, failures_in_a_row = 0`);
 }
 
-/** A failure keeps the nights. So does a download whose link was replaced while it ran. */
+/** A failure keeps the earlier nights. Gives nothing if the link was replaced during the download. */
 export function recordRefresh(
   tx: Transaction,
   { id, url }: LinkedSource,

@@ -3,8 +3,8 @@ import type { Platform } from "@/server/platform/platform.interface";
 import { found } from "@/server/platform/refusal";
 import { insertBlock } from "../moderation/blocks.queries";
 import type { ReportTarget } from "../moderation/report-target.interface";
-import { findUserId } from "../moderation/reports.queries";
 import { notify } from "../notifications/notifications.service";
+import { findUserId } from "../users/users.queries";
 import { withdrawNotice } from "./message-notices";
 import {
   findDelivered,

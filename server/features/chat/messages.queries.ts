@@ -5,6 +5,7 @@ import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql } from "@/server/platform/sql";
 import { hasBlocked } from "../moderation/blocks.queries";
+import { isActive } from "../users/users.queries";
 import { isMember, type Member } from "./conversations.queries";
 import { iBlockedOther, isShownToMe, isUnreadByMe } from "./visibility";
 
@@ -32,8 +33,8 @@ export function lockForSending(
   return tx.first(sql`
     select other_id as id, ${iBlockedOther} as is_blocked,
       ${hasBlocked(sql`me.other_id`, sql`me.user_id`)} as has_blocked_sender,
-      coalesce(other.suspended_at, other.deleted_at) is null as is_active,
-      coalesce(sender.suspended_at, sender.deleted_at) is null as is_sender_active
+      ${isActive(sql`other`)} as is_active,
+      ${isActive(sql`sender`)} as is_sender_active
     from conversation_members me
       join conversations on conversations.id = conversation_id
       join users sender on sender.id = user_id

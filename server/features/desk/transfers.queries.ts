@@ -4,6 +4,7 @@ import type { Connection, Transaction } from "@/server/platform/database";
 import { selectPage } from "@/server/platform/paging";
 import { sql, type Statement } from "@/server/platform/sql";
 import { selectContacts } from "../deletion/erasures.queries";
+import { isActive } from "../users/users.queries";
 
 export type TransferRow = Transfer & { userId: string };
 
@@ -18,7 +19,7 @@ export const dueTransfers = sql`
   select 'debt', id, seq, user_id, null, amount, null, null, null, created_at
   from debts where paid_at is null`;
 
-const isOnStaff = sql`(holder.role = 'staff' and holder.deleted_at is null and holder.suspended_at is null)`;
+const isOnStaff = sql`(holder.role = 'staff' and ${isActive(sql`holder`)})`;
 
 function transfersSeenBy(staffId: string): Statement {
   return sql`

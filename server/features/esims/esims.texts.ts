@@ -6,6 +6,7 @@ import {
   type Language,
   type Localized,
 } from "@/contract/language";
+import { nameOfCountry } from "@/contract/rules/countries";
 import { formatDataSize } from "@/contract/rules/data-size";
 import { formatPlan } from "@/contract/rules/esim";
 import type { Notice } from "../notifications/notifications.queries";
@@ -25,12 +26,8 @@ const texts = defineTexts({
   },
 });
 
-const countryNames = inEachLanguage(
-  (language) => new Intl.DisplayNames(language, { type: "region" }),
-);
-
 const nameOf = (country: string, language: Language): string =>
-  `eSIM ${countryNames[language].of(country)}`;
+  `eSIM ${nameOfCountry(country, language)}`;
 
 export function describeEsim(plan: EsimPlan): Localized<PurchaseDescription> {
   return inEachLanguage((language) => ({

@@ -76,7 +76,7 @@ export function knownAirports(): Map<string, KnownAirport> {
   return (directory ??= loadAirports());
 }
 
-export function zoneOf(code: string): string {
+function zoneOf(code: string): string {
   const airport = knownAirports().get(code);
   if (!airport) throw new Error(`No time zone is known for airport ${code}`);
   return airport.zone;

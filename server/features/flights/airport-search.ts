@@ -1,5 +1,6 @@
 import type { Airport } from "@/contract/api/flights.contract";
 import { LANGUAGES } from "@/contract/language";
+import { nameOfCountry } from "@/contract/rules/countries";
 import { foldText } from "@/contract/rules/text";
 import { knownAirports, type KnownAirport } from "./airport-directory";
 
@@ -34,15 +35,14 @@ function foldName(name: string): string {
 const squeeze = (folded: string): string => folded.replaceAll(" ", "");
 
 function buildIndex(): Entry[] {
-  const countries = LANGUAGES.map(
-    (language) => new Intl.DisplayNames(language, { type: "region" }),
-  );
   return [...knownAirports().values()]
     .filter(({ isSearchable }) => isSearchable)
     .sort((a, b) => prominence(a) - prominence(b))
     .map((airport) => {
       const { code, name, city, country, keywords } = airport;
-      const countryNames = countries.map((names) => names.of(country));
+      const countryNames = LANGUAGES.map((language) =>
+        nameOfCountry(country, language),
+      );
       return {
         airport,
         code: code.toLowerCase(),

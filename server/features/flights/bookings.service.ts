@@ -4,7 +4,7 @@ import type {
   FlightOffer,
   PassengerEntry,
 } from "@/contract/api/flights.contract";
-import { localDay } from "@/contract/rules/itinerary";
+import { dayInAbidjan } from "@/contract/rules/nights";
 import { passengerProblems, seatsOf } from "@/contract/rules/passengers";
 import type { Platform } from "@/server/platform/platform.interface";
 import { found, invalidField } from "@/server/platform/refusal";
@@ -45,11 +45,7 @@ function checkPassengers(
       en: "The passengers do not match those of the search.",
     });
   }
-  const [problem] = passengerProblems(
-    passengers,
-    offer,
-    localDay(now.toISOString()),
-  );
+  const [problem] = passengerProblems(passengers, offer, dayInAbidjan(now));
   if (problem) {
     const { index, field, text } = problem;
     throw invalidField(`passengers.${index}.${field}`, text);

@@ -5,14 +5,10 @@ import {
 import type { Feature, Platform } from "@/server/platform/platform.interface";
 import { found, notFound } from "@/server/platform/refusal";
 import { route } from "@/server/platform/route";
+import { setSuspendedAt } from "../users/users.queries";
 import { deleteBlock, insertBlock, listBlocked } from "./blocks.queries";
 import type { ReportTargets } from "./report-target.interface";
-import {
-  eraseReasons,
-  listReports,
-  setSuspendedAt,
-  updateReason,
-} from "./reports.queries";
+import { eraseReasons, listReports, updateReason } from "./reports.queries";
 import { createReports, type SuspensionListener } from "./reports.service";
 
 export function moderationFeature(

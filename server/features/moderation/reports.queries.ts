@@ -19,7 +19,7 @@ const selectQueued = sql`
     author.suspended_at is not null as is_author_suspended
   from reports join users reporter on reporter.id = reporter_id join users author on author.id = author_id`;
 
-/** It holds whatever staff decide. Each id is a value or a column named with its table. */
+/** Stays true whatever staff decide. Each id is a value or a column named with its table. */
 export function isReportedBy(
   reporterId: string | Statement,
   targetType: Report["targetType"],
@@ -98,26 +98,4 @@ export function eraseReasons(tx: Transaction, userId: string): void {
   tx.queue(
     sql`update reports set reason = '' where reporter_id = ${userId} or author_id = ${userId}`,
   );
-}
-
-/** Null lifts the suspension. Gives false for a missing or staff account. */
-export async function setSuspendedAt(
-  connection: Connection,
-  userId: string,
-  at: Date | null,
-): Promise<boolean> {
-  const changed = await connection.run(sql`
-    update users set suspended_at = ${at} where id = ${userId} and (role <> 'staff' or ${at === null})`);
-  return changed > 0;
-}
-
-export async function findUserId(
-  connection: Connection,
-  id: string,
-): Promise<string | undefined> {
-  return (
-    await connection.first<{ id: string }>(
-      sql`select id from users where id = ${id} and deleted_at is null`,
-    )
-  )?.id;
 }

@@ -9,13 +9,13 @@ import type { Platform } from "@/server/platform/platform.interface";
 import { createRateLimit } from "@/server/platform/rate-limit";
 import { found, Refusal } from "@/server/platform/refusal";
 import { endAllSessions } from "../auth/sessions.service";
+import { setSuspendedAt } from "../users/users.queries";
 import type { ReportTargets } from "./report-target.interface";
 import {
   countReporters,
   findReport,
   insertReport,
   resolveReports,
-  setSuspendedAt,
   type NewReport,
 } from "./reports.queries";
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type {
   Earnings,
   Payout,
+  PAYOUT_STATES,
   PayoutAccount,
 } from "@/contract/api/payouts.contract";
 import type { Page, PageQuery } from "@/contract/page";
@@ -11,7 +12,7 @@ import { sql, type Statement } from "@/server/platform/sql";
 import { dueBatch } from "@/server/platform/sweeps";
 
 export interface PayoutRow extends Payout {
-  state: "scheduled" | "sending" | "manual" | "sent" | "failed";
+  state: (typeof PAYOUT_STATES)[number];
   method: PayoutAccount["method"] | null;
   phone: string | null;
   reference: string | null;
@@ -21,7 +22,7 @@ export interface PayoutRow extends Payout {
   startedAt: string | null;
 }
 
-export const selectPayouts = sql`
+const selectPayouts = sql`
   select id, seq, host_id, booking_id, amount, state, failure, method, phone, reference, provider_ref,
     due_at, check_at, started_at, sent_at, state in ('sending', 'manual') as under_way,
     case when state in ('sent', 'failed') then state else 'scheduled' end as status,

@@ -183,14 +183,13 @@ export async function retryPayout(
   return found(await lockPayout(tx, id));
 }
 
-/** Records what staff have sent themselves. Gives false unless the payout was waiting for them. */
+/** Records what staff have sent themselves. Does nothing unless the payout was waiting for them. */
 export async function completePayoutByHand(
   platform: Platform,
   tx: Transaction,
   { id, method, reference }: { id: string; method: Method; reference: string },
-): Promise<boolean> {
+): Promise<void> {
   const payout = await lockPayout(tx, id);
-  if (payout?.state !== "manual") return false;
-  markSent(platform, tx, payout, method, reference);
-  return true;
+  if (payout?.state === "manual")
+    markSent(platform, tx, payout, method, reference);
 }

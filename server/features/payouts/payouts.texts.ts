@@ -1,9 +1,12 @@
 import { PAYMENT_METHOD_NAMES } from "@/contract/api/payments.contract";
 import type { Payout, PayoutAccount } from "@/contract/api/payouts.contract";
-import { inEachLanguage, type Localized } from "@/contract/language";
 import { formatXof } from "@/contract/rules/money";
 import { formatPhone } from "@/contract/rules/phone";
 import type { Notice } from "../notifications/notifications.queries";
+import {
+  wordAnnouncement,
+  type Announcement,
+} from "../notifications/notifications.texts";
 
 const NEWS = {
   sent: {
@@ -30,17 +33,14 @@ const NEWS = {
       "Add your Wave or Orange Money number to receive it.",
     ],
   },
-} satisfies Record<string, Localized<[title: string, advice: string]>>;
+} satisfies Record<string, Announcement>;
 export type PayoutNews = keyof typeof NEWS;
 
 export function payoutNotice(payout: Payout, news: PayoutNews): Notice["text"] {
-  return inEachLanguage((language) => {
-    const [title, advice] = NEWS[news][language];
-    return {
-      title,
-      body: `${payout.title} · ${formatXof(payout.amount, language)}. ${advice}`,
-    };
-  });
+  return wordAnnouncement(
+    NEWS[news],
+    (language) => `${payout.title} · ${formatXof(payout.amount, language)}`,
+  );
 }
 
 export function accountChangedNotice({

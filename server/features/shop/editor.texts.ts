@@ -1,11 +1,10 @@
 import { MAX_PRODUCTS_PER_DROP } from "@/contract/api/drop-editor.contract";
 import { inEachLanguage } from "@/contract/language";
+import { nameOfCountry } from "@/contract/rules/countries";
 import { Refusal } from "@/server/platform/refusal";
 
 export function countryInAnotherZone(code: string, zone: string): Refusal {
-  const country = inEachLanguage((language) =>
-    new Intl.DisplayNames(language, { type: "region" }).of(code),
-  );
+  const country = inEachLanguage((language) => nameOfCountry(code, language));
   return new Refusal(
     409,
     "country_in_another_zone",

@@ -132,7 +132,6 @@ export async function countBought(
   return bought;
 }
 
-/** Gives nothing once the order has shipped. */
 export function markReleased(
   tx: Transaction,
   id: string,

@@ -86,7 +86,7 @@ export async function priceBooking(
   };
 }
 
-/** Nobody may go on to pay for a home that was taken down. Its lock must be held. */
+/** Nobody may go on to pay for a home that was taken down, or whose host is suspended or deleted. */
 export async function withdrawHolds(
   purchases: LifeCycle,
   tx: Transaction,

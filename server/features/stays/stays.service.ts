@@ -17,7 +17,7 @@ import { findBooking, markCancelled, markConfirmed } from "./stays.queries";
 import { notCancellable, payoutStarted, refundLapsed } from "./stays.refusals";
 import { bookingNotice, type BookingNews } from "./stays.texts";
 
-/** Anyone else finds nothing. */
+/** To anyone but its guest or its host, a booking looks like a missing one. */
 export function seenBy(
   userId: string,
   booking: StayBooking | undefined,

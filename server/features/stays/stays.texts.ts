@@ -13,7 +13,10 @@ import {
   stayWords,
 } from "@/contract/rules/stay-words";
 import type { Notice } from "../notifications/notifications.queries";
-import type { Announcement } from "../purchases/purchases.texts";
+import {
+  wordAnnouncement,
+  type Announcement,
+} from "../notifications/notifications.texts";
 import type { Offer } from "./stays.queries";
 
 export function describeStay(
@@ -80,11 +83,8 @@ export function bookingNotice(
   booking: StayBooking,
   news: BookingNews,
 ): Notice["text"] {
-  return inEachLanguage((language) => {
-    const [title, advice] = NEWS[news][language];
-    return {
-      title,
-      body: `${booking.title} · ${describeDates(booking, language)}. ${advice}`,
-    };
-  });
+  return wordAnnouncement(
+    NEWS[news],
+    (language) => `${booking.title} · ${describeDates(booking, language)}`,
+  );
 }

@@ -37,10 +37,12 @@ function chooseOperator(
   { kind, target, operator }: Recipient,
 ): TopUpOperator {
   const candidates = operators.filter(({ kinds }) => kinds.includes(kind));
-  const id =
+  const wanted =
     operator ||
     (kind === "electricity" ? candidates[0]?.id : detectOperator(target));
-  const chosen = candidates.find((candidate) => candidate.id === id);
+  const chosen = candidates.find(
+    ({ id, name }) => id === wanted || name.toLowerCase() === wanted,
+  );
   if (chosen) return chosen;
   const names = candidates.map(({ name }) => name).join(", ");
   throw invalidField("operator", {

@@ -3,10 +3,9 @@ import type { DataBundle, TopUpKind } from "@/contract/api/topups.contract";
 import {
   defineTexts,
   inEachLanguage,
-  type Language,
   type Localized,
 } from "@/contract/language";
-import { formatDataSize } from "@/contract/rules/data-size";
+import { formatAllowance } from "@/contract/rules/data-size";
 import { formatPhone } from "@/contract/rules/phone";
 
 const texts = defineTexts({
@@ -25,7 +24,6 @@ const texts = defineTexts({
     },
     holder: "Titulaire",
     bundle: "Forfait",
-    days: (days: number) => (days > 1 ? `${days} jours` : "1 jour"),
     energy: (kwh: number) => ({
       label: "Énergie",
       value: `${String(kwh).replace(".", ",")} kWh`,
@@ -46,14 +44,9 @@ const texts = defineTexts({
     },
     holder: "Holder",
     bundle: "Bundle",
-    days: (days) => (days > 1 ? `${days} days` : "1 day"),
     energy: (kwh) => ({ label: "Energy", value: `${kwh} kWh` }),
   },
 });
-
-export function describeBundle(bundle: DataBundle, language: Language): string {
-  return `${formatDataSize(bundle.dataMb, language)} · ${texts[language].days(bundle.days)}`;
-}
 
 interface TopUpFacts {
   kind: TopUpKind;
@@ -76,7 +69,7 @@ export function describeTopUp({
     const lines = [{ label: t.target[kind], value: shownTarget }];
     if (holder) lines.push({ label: t.holder, value: holder });
     if (bundle)
-      lines.push({ label: t.bundle, value: describeBundle(bundle, language) });
+      lines.push({ label: t.bundle, value: formatAllowance(bundle, language) });
     return {
       title: t.title[kind].replace("#", () => operatorName),
       detail: holder ?? shownTarget,

@@ -17,6 +17,11 @@ const userColumns = sql`
   last_review_prompt_at, created_at, suspended_at, deleted_at,
   array(select blocked_id from blocks where blocker_id = users.id) as blocked_user_ids`;
 
+/** Whether a row of `users`, under this name, is neither deleted nor suspended. */
+export function isActive(user = sql`users`): Statement {
+  return sql`(${user}.deleted_at is null and ${user}.suspended_at is null)`;
+}
+
 export function identifierColumn(identifier: string): Statement {
   return isEmail(identifier) ? sql`email` : sql`phone`;
 }
@@ -110,4 +115,26 @@ export function closeUser(tx: Transaction, id: string): Promise<UserRow> {
     update users set phone = null, email = null, name = '', gender = null, country = '',
       muted_topics = '{}', last_review_prompt_at = null, deleted_at = coalesce(deleted_at, ${tx.now})
     where id = ${id} returning ${userColumns}`);
+}
+
+/** Null lifts the suspension. Gives false for a missing or staff account. */
+export async function setSuspendedAt(
+  connection: Connection,
+  userId: string,
+  at: Date | null,
+): Promise<boolean> {
+  const changed = await connection.run(sql`
+    update users set suspended_at = ${at} where id = ${userId} and (role <> 'staff' or ${at === null})`);
+  return changed > 0;
+}
+
+export async function findUserId(
+  connection: Connection,
+  id: string,
+): Promise<string | undefined> {
+  return (
+    await connection.first<{ id: string }>(
+      sql`select id from users where id = ${id} and deleted_at is null`,
+    )
+  )?.id;
 }

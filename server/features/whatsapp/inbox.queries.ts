@@ -1,6 +1,7 @@
 import type { Language } from "@/contract/language";
 import type { Connection, Transaction } from "@/server/platform/database";
 import { sql, type Statement } from "@/server/platform/sql";
+import { isActive } from "../users/users.queries";
 import type { Draft } from "./responder.interface";
 import type { ReceivedMessage } from "./whatsapp-gateway.interface";
 
@@ -50,7 +51,7 @@ export function claimNextMessage(
     set due_at = ${now}::timestamptz + interval '1 minute', attempts = attempts + 1
     from whatsapp_chats chat
       left join whatsapp_links link using (sender_id)
-      left join users on users.id = link.user_id and suspended_at is null and deleted_at is null
+      left join users on users.id = link.user_id and ${isActive()}
     where chat.id = chat_id and due_at <= ${now} and message.id = (
       select id from whatsapp_inbox where chat_id = ${chatId} and due_at is not null order by seq limit 1)
     returning message.id, content, sent_at, attempts, chat.sender_id, chat.wa_id, users.id as user_id,

@@ -1,11 +1,11 @@
 import { topUpRequestSchema } from "@/contract/api/topups.contract";
+import { formatAllowance } from "@/contract/rules/data-size";
 import { formatXof } from "@/contract/rules/money";
 import { detectOperator, formatPhone } from "@/contract/rules/phone";
 import type { Platform } from "@/server/platform/platform.interface";
 import { found, parseInput } from "@/server/platform/refusal";
 import { findPurchase } from "../purchases/purchases.queries";
 import type { TopUps } from "../topups/topups.service";
-import { describeBundle } from "../topups/topups.texts";
 import { askForAmount } from "./ask-for-amount";
 import { paymentLinkFor } from "./payment-link";
 import type { Draft, Reply, Responder, Turn } from "./responder.interface";
@@ -47,7 +47,7 @@ export function topUpResponder(platform: Platform, topUps: TopUps): Responder {
       .slice(skipped)
       .map((bundle): ListRow => ({
         id: `bundle ${phone} ${operator} ${bundle.id}`,
-        title: describeBundle(bundle, language),
+        title: formatAllowance(bundle, language),
         description: formatXof(bundle.priceXof, language),
       }));
     if (rows.length === 0) return { text: t.noBundles };

@@ -1,0 +1,8 @@
+import { randomInt } from "node:crypto";
+
+export function randomText(length: number, alphabet = "0123456789"): string {
+  return Array.from(
+    { length },
+    () => alphabet[randomInt(alphabet.length)],
+  ).join("");
+}
