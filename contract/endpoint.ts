@@ -15,6 +15,8 @@ export interface Endpoint {
   summary: string;
   /** The write reserves or pays, and so takes an idempotency key. */
   keyed?: true;
+  /** The body is files, which the route reads: multipart parts, the first of them required, or one bare file. */
+  upload?: { parts: string[] } | { mediaType: string };
   input: z.ZodTypeAny;
   output: z.ZodTypeAny;
 }

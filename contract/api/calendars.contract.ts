@@ -140,8 +140,8 @@ export const calendarEndpoints = defineEndpoints({
     method: "PUT",
     path: "/host/properties/:id/sync/files/:name",
     access: "user",
-    summary:
-      "Import the `text/calendar` body, replacing the calendar of that name",
+    upload: { mediaType: "text/calendar" },
+    summary: "Import an iCalendar file, replacing the calendar of that name",
     input: calendarLinkForm.pick({ name: true }).merge(byId),
     output: calendarSyncSchema,
   },

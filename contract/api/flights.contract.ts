@@ -40,6 +40,12 @@ const airportSchema = z.object({
 });
 export type Airport = z.infer<typeof airportSchema>;
 
+export const SAME_AS_ORIGIN: Localized = {
+  fr: "L’arrivée doit être différente du départ.",
+  en: "The destination must differ from the origin.",
+};
+
+/** The code of an airport, or of a city such as `PAR`. */
 const airportField = z
   .string()
   .trim()
@@ -61,16 +67,7 @@ export const flightSearchSchema = z
     infants: countField(0, MAX_PASSENGERS).default(0),
     cabin: z.enum(CABINS).default("economy"),
   })
-  .refine(
-    ({ from, to }) => from !== to,
-    problem(
-      {
-        fr: "L’arrivée doit être différente du départ.",
-        en: "The destination must differ from the origin.",
-      },
-      "to",
-    ),
-  )
+  .refine(({ from, to }) => from !== to, problem(SAME_AS_ORIGIN, "to"))
   .refine(
     ({ departDate, returnDate = departDate }) => returnDate >= departDate,
     problem(
@@ -203,7 +200,7 @@ const bookingSchema = itinerarySchema.extend({
     z.object({
       type: z.enum(PASSENGER_TYPES),
       surname: z.string(),
-      givenNames: z.string(),
+      givenNames: z.string().nullable(),
     }),
   ),
   total: z.number().int(),

@@ -34,7 +34,8 @@ export const pickedDayField = z.string().min(1).pipe(dayField);
 
 export const identitySchema = z.object({
   surname: nameField,
-  givenNames: nameField,
+  /** Null for a passport with a single name. Empty is refused, as a field left out by mistake. */
+  givenNames: nameField.nullable(),
   sex: z.enum(PASSPORT_SEXES),
   birthDate: pickedDayField,
   nationality: countryField,
@@ -47,7 +48,7 @@ export type Identity = z.output<typeof identitySchema>;
 const travellerSchema = z.object({
   id: z.string(),
   surname: z.string(),
-  givenNames: z.string(),
+  givenNames: z.string().nullable(),
   sex: z.enum(PASSPORT_SEXES),
   birthDate: z.string(),
   nationality: z.string(),

@@ -22,11 +22,11 @@ export function seatsOf(party: Party): PassengerType[] {
   );
 }
 
-export function ticketName(person: {
-  surname: string;
-  givenNames: string;
-}): string {
-  return `${person.surname} / ${person.givenNames}`;
+export function ticketName({
+  surname,
+  givenNames,
+}: Pick<PassengerEntry, "surname" | "givenNames">): string {
+  return givenNames ? `${surname} / ${givenNames}` : surname;
 }
 
 export function passengerTypeOn(birthDate: string, day: string): PassengerType {

@@ -51,6 +51,26 @@ function describeInput({
   return { params, ...(method === "GET" ? { query: rest } : asBody(rest)) };
 }
 
+function describeUpload({ upload }: Endpoint): RouteConfig["request"] {
+  if (!upload) return {};
+  const file = { type: "string", format: "binary" } as const;
+  const content =
+    "mediaType" in upload
+      ? { [upload.mediaType]: { schema: file } }
+      : {
+          "multipart/form-data": {
+            schema: {
+              type: "object" as const,
+              properties: Object.fromEntries(
+                upload.parts.map((part) => [part, file]),
+              ),
+              required: upload.parts.slice(0, 1),
+            },
+          },
+        };
+  return { body: { required: true, content } };
+}
+
 export function describeEndpoint(
   group: string,
   name: string,
@@ -67,6 +87,7 @@ export function describeEndpoint(
     security: access === "public" ? [] : undefined,
     request: {
       ...describeInput(endpoint),
+      ...describeUpload(endpoint),
       headers: endpoint.keyed && idempotencyHeader,
     },
     responses: {

@@ -40,5 +40,5 @@ export function fareFacts(
 }
 
 export function fullName({ givenNames, surname }: Traveller): string {
-  return `${givenNames} ${surname}`;
+  return givenNames ? `${givenNames} ${surname}` : surname;
 }

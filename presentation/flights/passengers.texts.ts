@@ -4,6 +4,7 @@ export const passengerTexts = defineTexts({
   fr: {
     surname: "Nom",
     givenNames: "Prénoms",
+    singleName: "Un seul nom sur le passeport",
     asInPassport: "Comme sur le passeport",
     onTicket: "Nom imprimé sur le billet",
     checkPrinted:
@@ -41,6 +42,7 @@ export const passengerTexts = defineTexts({
   en: {
     surname: "Surname",
     givenNames: "Given names",
+    singleName: "Only one name in the passport",
     asInPassport: "As in the passport",
     onTicket: "Name printed on the ticket",
     checkPrinted: "It must match the two lines at the bottom of the passport.",

@@ -22,12 +22,13 @@ create table travellers (
   seq bigint generated always as identity,
   user_id uuid not null references users,
   surname text not null,
-  given_names text not null,
+  -- Null for a passport with a single name.
+  given_names text,
   sex text not null,
   birth_date date not null,
   nationality text not null,
   sealed_number bytea not null,
-  passport_expiry date not null,
-  unique (user_id, surname, given_names, birth_date)
+  passport_expiry date not null
 );
+create unique index on travellers (user_id, surname, coalesce(given_names, ''), birth_date);
 create index on travellers (user_id, seq);

@@ -138,3 +138,20 @@ test("with no supplier, eSIMs are not offered and take no money", async () => {
   expect(services).not.toContain("esims");
   expect(body.code).toBe("service_unavailable");
 });
+
+test("a refund from the desk withdraws the codes, and the supplier is not asked again", async () => {
+  const user = await server.signUp();
+  const staff = await server.signUp({ role: "staff" });
+  const { id, iccid } = await buyEsim(user);
+  const usage = vi.spyOn(supplier, "usage");
+  await ok(staff.post(`/admin/desk/purchases/${id}/refund`));
+  await server.advance({ hours: 2 });
+  expect(await ok(user.get(`/esims/${id}`))).toMatchObject({
+    status: "expired",
+    purchaseState: "refunded",
+    activation: null,
+    activationCode: null,
+  });
+  expect(await listed(user)).toEqual([]);
+  expect(usage.mock.calls.flat()).not.toContain(iccid);
+});

@@ -5,6 +5,7 @@ import { monthlyJob } from "@/server/features/family/monthly.jobs";
 import { enqueue } from "@/server/platform/jobs";
 import { sql } from "@/server/platform/sql";
 import { ok } from "../support/api-client";
+import { deleteAccount } from "../support/desk";
 import { sendTo, familyOf, METER, saveRelative } from "../support/family";
 import { serveTests } from "../support/serve-tests";
 
@@ -146,4 +147,40 @@ test("only one's own successful top-up can be repeated", async () => {
   expect(
     (await (await server.signUp()).post("/monthly-topups", fields)).status,
   ).toBe(404);
+});
+
+test("a run that crosses the account's deletion leaves the whole balance owed", async () => {
+  const { payer } = await everyMonth();
+  vi.spyOn(server.services.topUpSupplier, "catalogue").mockImplementationOnce(
+    async () => {
+      await ok(deleteAccount(payer));
+      return topUpCatalogue;
+    },
+  );
+  await reachNextRun(payer);
+  expect(
+    await server.db.one(
+      sql`select balance_xof, amount from users join debts on user_id = users.id where users.id = ${payer.id}`,
+    ),
+  ).toEqual({ balanceXof: 20_000, amount: 20_000 });
+});
+
+test("changing how it repeats keeps this month's run, and never brings back one that was made", async () => {
+  const { payer, fields } = await everyMonth({ isAutomatic: false });
+  const change = async (changes) => {
+    await ok(
+      payer.post("/monthly-topups", {
+        ...fields,
+        isAutomatic: true,
+        ...changes,
+      }),
+    );
+    return (await familyOf(payer)).monthly[0].nextOn;
+  };
+  const lastDay = await reachNextRun(payer, -20 * 24);
+  expect(await change({})).toBe(lastDay);
+  expect(await change({ dayOfMonth: 20 })).toBe(`${lastDay.slice(0, 8)}20`);
+  await reachNextRun(payer);
+  expect(await payer.balance()).toBe(15_000);
+  expect((await change({})) > lastDay).toBe(true);
 });

@@ -15,10 +15,11 @@ const airports = async (q) =>
   (await ok(user.get("/airports", { q }))).items.map(({ code }) => code);
 
 test.each([
-  ["", "ABJ CDG"],
-  ["par", "CDG ORY"],
-  ["londres", "LHR LGW"],
-  ["London", "LHR LGW"],
+  ["", "ABJ PAR CDG"],
+  ["par", "PAR CDG ORY"],
+  ["cdg", "CDG"],
+  ["londres", "LON LHR LGW"],
+  ["London", "LON LHR LGW"],
   ["abidjan", "ABJ"],
   [" ABJ ", "ABJ"],
   ["abi", "ABJ"],
@@ -100,6 +101,7 @@ test("every city of the timetable has a return trip to Abidjan, with time to con
 
 test.each([
   [{ to: "CDG" }, "to", /différente/],
+  [{ to: "PAR" }, "to", /différente/],
   [{ from: "QQQ" }, "from", /connaissons pas/],
   // It is already the 2nd in Paris.
   [{ departDate: "2027-02-01" }, "departDate", /passée/],
@@ -115,4 +117,18 @@ test.each([
   });
   expect(status).toBe(422);
   expect(body.fields[field]).toMatch(message);
+});
+
+test("a city's code gives the offers of each of its airports", async () => {
+  const flightsFrom = async (from) =>
+    (await offers({ from })).map(
+      ({ segments: [first] }) => `${first.from} ${first.flightNo}`,
+    );
+  const [roissy, orly] = [await flightsFrom("CDG"), await flightsFrom("ORY")];
+  expect(orly).not.toEqual([]);
+  expect((await flightsFrom("PAR")).sort()).toEqual(
+    [...roissy, ...orly].sort(),
+  );
+  const [cheapest] = await offers({ from: "PAR", returnDate: "2027-07-24" });
+  expect(await ok(user.get(`/flight-offers/${cheapest.id}`))).toEqual(cheapest);
 });

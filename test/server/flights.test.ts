@@ -313,3 +313,32 @@ test("deleting the account erases passengers and saved travellers", async () => 
   await server.advance({});
   expect(await tracesOf(server, ["EPHEMERE"])).toEqual([]);
 });
+
+test("a refund from the desk cancels the booking, and the supplier is not asked again", async () => {
+  const { id } = await flights.book(user);
+  const staff = await server.signUp({ role: "staff" });
+  const follow = vi.spyOn(supplier, "follow");
+  await ok(staff.post(`/admin/desk/purchases/${id}/refund`));
+  await server.advance({ hours: 13 });
+  expect(await read(id)).toMatchObject({
+    status: "cancelled",
+    state: "refunded",
+  });
+  expect(follow.mock.calls.flat()).not.toContain(id);
+});
+
+test("someone with a single name is ticketed, and saved once", async () => {
+  const passenger = { ...flights.adult, givenNames: null, remember: true };
+  await flights.book(user, {}, [passenger]);
+  const { id, status, passengers } = await flights.book(user, {}, [passenger]);
+  expect(status).toBe("ticketed");
+  expect(passengers).toEqual([
+    { type: "adult", surname: "NGUESSAN", givenNames: null },
+  ]);
+  expect(
+    (await ok(user.get(`/purchases/${id}`))).description.lines,
+  ).toContainEqual({ label: "Passager", value: "NGUESSAN" });
+  expect((await ok(user.get("/travellers"))).items).toMatchObject([
+    { givenNames: null },
+  ]);
+});

@@ -37,3 +37,14 @@ test("each field is documented where it travels", () => {
   expect(components.schemas.Payment.required).toContain("checkoutUrl");
   expect(paths["/auth/code"].post.security).toEqual([]);
 });
+
+test("an upload's body is described", () => {
+  const video =
+    paths["/media/videos"].post.requestBody.content["multipart/form-data"]
+      .schema;
+  expect(Object.keys(video.properties)).toEqual(["file", "poster"]);
+  expect(video.required).toEqual(["file"]);
+  expect(
+    paths["/host/properties/{id}/sync/files/{name}"].put.requestBody.content,
+  ).toHaveProperty("text/calendar");
+});

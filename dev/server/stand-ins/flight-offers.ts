@@ -5,6 +5,7 @@ import {
 } from "@/contract/api/flights.contract";
 import { localClock, localDay } from "@/contract/rules/itinerary";
 import { shiftDay } from "@/contract/rules/nights";
+import { airportsBehind } from "@/server/features/flights/airport-cities";
 import {
   clockAt,
   withOffset,
@@ -88,13 +89,15 @@ function waysBetween(
   to: string,
   day: string,
 ): Way[] {
+  const arrives = (service: Service): boolean =>
+    airportsBehind(to).includes(service.to);
   return services
-    .filter((first) => first.from === from)
+    .filter((first) => airportsBehind(from).includes(first.from))
     .flatMap((first) =>
-      first.to === to
+      arrives(first)
         ? fly(first, day)
         : services
-            .filter((onward) => onward.from === first.to && onward.to === to)
+            .filter((onward) => onward.from === first.to && arrives(onward))
             .map((onward) => connect(fly(first, day), onward)),
     );
 }

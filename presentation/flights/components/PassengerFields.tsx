@@ -61,8 +61,9 @@ export function PassengerFields({
   const saved = travellers.find(({ id }) => id === entry.travellerId);
   const [surname, givenNames] = [
     printedName(entry.surname),
-    printedName(entry.givenNames),
+    printedName(entry.givenNames ?? ""),
   ];
+  const hasSingleName = entry.givenNames === null;
   const validity = passportValidity(
     entry.passportExpiry,
     localDay(lastJourney.arriveAt),
@@ -76,6 +77,21 @@ export function PassengerFields({
   // Another name is another person, who must not travel on the saved passport.
   const forgetSaved = (): void =>
     setValue(`passengers.${index}.travellerId`, null);
+  const nameField = (field: "surname" | "givenNames"): ReactNode => (
+    <TextField
+      {...bind(field)}
+      {...AS_TYPED}
+      autoCapitalize="words"
+      placeholder={t.asInPassport}
+      onChangeText={forgetSaved}
+    />
+  );
+  const toggleSingleName = (): void => {
+    const name = `passengers.${index}.givenNames` as const;
+    setValue(name, hasSingleName ? "" : null);
+    form.clearErrors(name);
+    forgetSaved();
+  };
 
   return (
     <>
@@ -87,16 +103,16 @@ export function PassengerFields({
             passengerTypeOn(birthDate, localDay(lastJourney.departAt)) === type,
         )}
       />
-      {(["surname", "givenNames"] as const).map((field) => (
-        <TextField
-          key={field}
-          {...bind(field)}
-          {...AS_TYPED}
-          autoCapitalize="words"
-          placeholder={t.asInPassport}
-          onChangeText={forgetSaved}
+      {nameField("surname")}
+      {!hasSingleName && nameField("givenNames")}
+      {!givenNames && (
+        <ChoiceRow
+          role="checkbox"
+          label={t.singleName}
+          checked={hasSingleName}
+          onPress={toggleSingleName}
         />
-      ))}
+      )}
       {surname || givenNames ? (
         <Card className="gap-0.5 px-4 py-3">
           <AppText variant="caption">{t.onTicket}</AppText>

@@ -91,8 +91,15 @@ export function claimDueReadings(tx: Transaction): Promise<{ id: string }[]> {
     returning esims.id`);
 }
 
+const withdrawn = sql`activation = null, activation_code = null, confirmation_code = null, next_read_at = null`;
+
+/** A refunded eSIM can no longer be installed from the app. Its ICCID stays, for a claim on the supplier. */
+export function withdrawEsim(tx: Transaction, id: string): void {
+  tx.queue(sql`update esims set ${withdrawn} where id = ${id}`);
+}
+
 export function anonymiseEsims(tx: Transaction, userId: string): void {
   tx.queue(sql`
-    update esims set iccid = null, activation = null, activation_code = null, confirmation_code = null, next_read_at = null
+    update esims set iccid = null, ${withdrawn}
     where id in (select id from purchases where user_id = ${userId})`);
 }

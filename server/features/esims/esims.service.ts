@@ -20,6 +20,7 @@ import {
   lockEsim,
   saveProfile,
   saveUsage,
+  withdrawEsim,
 } from "./esims.queries";
 import { describeEsim } from "./esims.texts";
 
@@ -82,6 +83,7 @@ export function createEsimStore(
   purchases.sell("esim", {
     deliveredTitle: { fr: "Votre eSIM est prête", en: "Your eSIM is ready" },
     repeat: async ({ id }) => price(await getEsim(id)),
+    release: (tx, { id }) => withdrawEsim(tx, id),
     fulfilment: {
       async send({ id }, signal) {
         const { planId } = await getEsim(id);

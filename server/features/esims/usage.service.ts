@@ -37,8 +37,8 @@ export async function withFreshUsage(
 
   return db.transaction(async (tx) => {
     const before = await lockEsim(tx, id);
-    // While we waited, the account may have been erased or a later reading saved.
-    if (!before.iccid || new Date(before.usageReadAt ?? 0) > askedAt)
+    // While we waited, it may have been refunded or erased, or a later reading saved.
+    if (!before.activation || new Date(before.usageReadAt ?? 0) > askedAt)
       return before;
     saveUsage(tx, id, usage, askedAt);
     const hasJustRunLow =

@@ -5,14 +5,28 @@ import {
 } from "@/contract/api/family.contract";
 import { isSameTopUp } from "@/contract/api/topups.contract";
 import { nextMonthlyDay } from "@/contract/rules/monthly";
-import { dayInAbidjan } from "@/contract/rules/nights";
+import { dayInAbidjan, shiftDay } from "@/contract/rules/nights";
 import type { Transaction } from "@/server/platform/database";
 import { ownedBy, Refusal } from "@/server/platform/refusal";
 import { findTopUp } from "../topups/topups.queries";
-import { listMonthly, saveMonthly } from "./monthly.queries";
+import { listMonthly, saveMonthly, type MonthlyRow } from "./monthly.queries";
 import { lockFamily } from "./relatives.queries";
 
-/** It always starts next month, so stopping and starting again never pays a month twice. */
+/**
+ * A new one starts next month, so stopping and starting again never pays a month twice.
+ * One that is changed keeps the month that it had yet to run in.
+ */
+function firstRun(
+  dayOfMonth: number,
+  running: MonthlyRow | undefined,
+  today: string,
+): string {
+  if (!running) return nextMonthlyDay(dayOfMonth, today, today);
+  if (running.dayOfMonth === dayOfMonth) return running.nextOn;
+  const monthBefore = shiftDay(`${running.nextOn.slice(0, 7)}-01`, -1);
+  return nextMonthlyDay(dayOfMonth, monthBefore, shiftDay(today, -1));
+}
+
 export async function startMonthly(
   tx: Transaction,
   userId: string,
@@ -35,8 +49,7 @@ export async function startMonthly(
     });
   }
   const id = twin?.id ?? randomUUID();
-  const today = dayInAbidjan(tx.now);
-  const nextOn = nextMonthlyDay(fields.dayOfMonth, today, today);
+  const nextOn = firstRun(fields.dayOfMonth, twin, dayInAbidjan(tx.now));
   saveMonthly(tx, { ...fields, id, userId, nextOn });
   return { id };
 }

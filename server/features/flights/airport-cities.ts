@@ -98,3 +98,17 @@ export function cityNames(code: string, municipality: string): Localized {
   const en = CITY_SERVED[code] ?? municipality.replace(/\s*[,(/].*/, "");
   return { en, fr: FRENCH_NAMES[en] ?? en };
 }
+
+/** IATA's codes for cities with several airports, the main one first. */
+export const CITY_AIRPORTS: Record<
+  string,
+  [main: string, ...others: string[]]
+> = {
+  PAR: ["CDG", "ORY", "BVA"],
+  LON: ["LHR", "LGW", "STN", "LTN", "LCY"],
+  MIL: ["MXP", "LIN", "BGY"],
+  ROM: ["FCO", "CIA"],
+};
+
+export const airportsBehind = (code: string): string[] =>
+  CITY_AIRPORTS[code] ?? [code];

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { TZDate } from "@date-fns/tz";
 import type { Airport } from "@/contract/api/flights.contract";
-import { cityNames } from "./airport-cities";
+import { CITY_AIRPORTS, cityNames } from "./airport-cities";
 
 export interface KnownAirport extends Airport {
   zone: string;
@@ -65,6 +65,16 @@ function loadAirports(): Map<string, KnownAirport> {
       isSearchable:
         ["AF", "EU"].includes(row.continent) || zone.startsWith("Europe/"),
     });
+  }
+  for (const [code, members] of Object.entries(CITY_AIRPORTS)) {
+    const main = airports.get(members[0]);
+    if (main)
+      airports.set(code, {
+        ...main,
+        code,
+        name: members.join(", "),
+        keywords: "",
+      });
   }
   return airports;
 }

@@ -8,7 +8,7 @@ const MAX_RESULTS = 12;
 
 /** Where our users fly most. They win ties, and show before anything is typed. */
 const FAVOURITES =
-  `ABJ CDG ORY BRU LYS MRS GVA LHR MXP DSS CMN ACC FCO FRA MAD LIS AMS LGW IST BKO
+  `ABJ PAR CDG ORY BRU LYS MRS GVA LON LHR MIL MXP DSS CMN ACC ROM FCO FRA MAD LIS AMS LGW IST BKO
   OUA LFW COO LOS CKY DLA NSI LBV TUN ADD NBO JNB RAK BYK HGO SPY`.split(/\s+/);
 
 interface Entry {

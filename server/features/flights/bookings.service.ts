@@ -21,6 +21,7 @@ import {
   findFlightBooking,
   findSealedOrder,
   insertFlightBooking,
+  stopFollowing,
 } from "./flights.queries";
 import { alreadyTicketed, describeFlight, offerGone } from "./flights.texts";
 import type { Offers } from "./offers.service";
@@ -121,6 +122,7 @@ export function sellFlights(
   purchases.sell("flight", {
     deliveredTitle: { fr: "Vol confirmé", en: "Flight confirmed" },
     fulfilment: ticketing(platform, supplier, orderOf),
+    release: (tx, { id }) => stopFollowing(tx, id),
     async currentPrice({ id }) {
       const { offerId } = await findSealedOrder(db, id);
       return (await currentOffer(offerId)).total;

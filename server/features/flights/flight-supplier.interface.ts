@@ -37,6 +37,7 @@ export interface BookingNews {
 
 /** Sells flights. Throwing means that the outcome is unknown. */
 export interface FlightSupplier {
+  /** `from` and `to` are IATA codes, of an airport or of a whole city. Segments name airports. */
   search(search: FlightSearch, signal: AbortSignal): Promise<SupplierOffer[]>;
   /** The offer at its present price, or null once it cannot be bought. */
   recheck(offerId: string, signal: AbortSignal): Promise<SupplierOffer | null>;

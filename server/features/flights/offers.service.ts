@@ -1,5 +1,6 @@
 import {
   MAX_DAYS_AHEAD,
+  SAME_AS_ORIGIN,
   type FlightOffer,
   type FlightSearch,
 } from "@/contract/api/flights.contract";
@@ -8,6 +9,7 @@ import { shiftDay } from "@/contract/rules/nights";
 import { askOutside } from "@/server/platform/outside-call";
 import type { Platform } from "@/server/platform/platform.interface";
 import { invalidField } from "@/server/platform/refusal";
+import { airportsBehind } from "./airport-cities";
 import { clockAt, knownAirports, withOffset } from "./airport-directory";
 import type {
   FlightSupplier,
@@ -28,6 +30,9 @@ function checkSearch(search: FlightSearch, now: number): void {
     if (!knownAirports().has(search[end]))
       throw invalidField(end, searchProblems.unknownAirport);
   }
+  const origins = airportsBehind(search.from);
+  if (airportsBehind(search.to).some((code) => origins.includes(code)))
+    throw invalidField("to", SAME_AS_ORIGIN);
   const today = localDay(clockAt(now, search.from));
   if (search.departDate < today)
     throw invalidField("departDate", searchProblems.past);

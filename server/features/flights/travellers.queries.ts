@@ -18,7 +18,7 @@ export function saveTraveller(
     insert into travellers (user_id, surname, given_names, sex, birth_date, nationality, sealed_number, passport_expiry)
     values (${userId}, ${traveller.surname}, ${traveller.givenNames}, ${traveller.sex}, ${traveller.birthDate},
       ${traveller.nationality}, ${traveller.sealedNumber}, ${traveller.passportExpiry})
-    on conflict (user_id, surname, given_names, birth_date) do update
+    on conflict (user_id, surname, coalesce(given_names, ''), birth_date) do update
     set sex = excluded.sex, nationality = excluded.nationality, sealed_number = excluded.sealed_number,
       passport_expiry = excluded.passport_expiry`);
 }

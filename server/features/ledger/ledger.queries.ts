@@ -24,13 +24,17 @@ export interface Movement {
 const nameOf = (account: Account): string =>
   typeof account === "string" ? account : `wallet:${account.walletOf}`;
 
+/** A deleted account's balance is a debt, so a payment that crosses the deletion finds nothing to spend. */
+const spendable = sql`case when deleted_at is null then balance_xof else 0 end`;
+
 /** Overdrawing a wallet fails the transaction on `BALANCE_CONSTRAINT`. */
 export function moveMoney(tx: Transaction, movement: Movement): void {
   const { kind, sourceId, purchaseId, from, to, amount } = movement;
   const wallet = [from, to].find((account) => typeof account !== "string");
   if (wallet) {
+    const balance = kind === "payment" ? spendable : sql`balance_xof`;
     tx.queue(sql`
-      update users set balance_xof = balance_xof + ${wallet === to ? amount : -amount}
+      update users set balance_xof = ${balance} + ${wallet === to ? amount : -amount}
       where id = ${wallet.walletOf}`);
   }
   tx.queue(sql`
