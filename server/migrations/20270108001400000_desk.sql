@@ -10,6 +10,7 @@ create table help_requests (
 );
 create index on help_requests (purchase_id, seq);
 create index on help_requests (user_id);
+create index on help_requests (seq) where answer is null;
 create unique index on help_requests (purchase_id) where answer is null;
 
 -- Who sends a refund, payout or debt by hand. A claim never lapses: the money may have left.

@@ -8,20 +8,21 @@ import { isActive } from "../users/users.queries";
 
 export type TransferRow = Transfer & { userId: string };
 
-export const dueTransfers = sql`
-  select 'refund' as kind, id, seq, user_id, purchase_id, refunds.amount, method, null as phone, provider_ref,
-    refunds.created_at
-  from refunds join payments on id = payment_id where refunds.status = 'manual'
-  union all
-  select 'payout', id, seq, host_id, booking_id, amount, method, phone, null, due_at
-  from payouts where state = 'manual'
-  union all
-  select 'debt', id, seq, user_id, null, amount, null, null, null, created_at
-  from debts where paid_at is null`;
+const DUE: Record<TransferKind, Statement> = {
+  refund: sql`
+    select 'refund' as kind, id, seq, user_id, purchase_id, refunds.amount, method, null::text, provider_ref, refunds.created_at
+    from refunds join payments on id = payment_id where refunds.status = 'manual'`,
+  payout: sql`
+    select 'payout', id, seq, host_id, booking_id, amount, method, phone, null, due_at from payouts where state = 'manual'`,
+  debt: sql`
+    select 'debt', id, seq, user_id, null, amount, null, null, null, created_at from debts where paid_at is null`,
+};
+
+export const dueTransfers = sql`${DUE.refund} union all ${DUE.payout} union all ${DUE.debt}`;
 
 const isOnStaff = sql`(holder.role = 'staff' and ${isActive(sql`holder`)})`;
 
-function transfersSeenBy(staffId: string): Statement {
+function transfersSeenBy(staffId: string, due = dueTransfers): Statement {
   return sql`
     select due.id, due.seq, kind, user_id, purchase_id, amount, method, due.created_at, contact.name,
       contact.suspended_at is not null as is_suspended, holder.name as claimed_by,
@@ -34,7 +35,7 @@ function transfersSeenBy(staffId: string): Statement {
       case when holder.id = ${staffId} then json_build_object(
         'phone', coalesce(due.phone, contact.phone), 'email', contact.email, 'providerRef', provider_ref)
       end as destination
-    from (${dueTransfers}) due
+    from (${due}) due (kind, id, seq, user_id, purchase_id, amount, method, phone, provider_ref, created_at)
     join (${selectContacts}) contact on contact.id = user_id
     left join users holder on holder.id = (select staff_id from transfer_claims where id = due.id)`;
 }
@@ -57,7 +58,7 @@ export function listTransfers(
   return selectPage(
     connection,
     page,
-    sql`${transfersSeenBy(staffId)} where kind = ${kind}`,
+    transfersSeenBy(staffId, DUE[kind]),
     "oldest",
   );
 }
