@@ -11,13 +11,17 @@ async function pickDate(phone, label, day, index = 0) {
   phone.taps += 1;
 }
 
-async function fillSearch(phone, { departDate, returnDate }) {
+async function fillSearch(
+  phone,
+  { departDate, returnDate },
+  origin = "Paris Charles de Gaulle",
+) {
   await phone.tap("Vols");
   await phone.tap("Départ");
   await phone.type("Ville, aéroport ou code", "par");
   await phone.doesNotSee("Bruxelles");
   await phone.picture("airports");
-  await phone.tap("Paris Charles de Gaulle");
+  await phone.tap(origin);
   await pickDate(phone, "Date d’aller", departDate);
   await pickDate(phone, "Date de retour", returnDate);
 }
@@ -246,4 +250,31 @@ test("acceptance check 9: notification routing", async ({
   for (const shown of [pnr, "Retardé", "14:45", "Prévu à 14:00"])
     await phone.sees(shown);
   await phone.picture("ticket-delayed");
+});
+
+test("someone with a single name searches all of Paris's airports, and books from Orly", async ({
+  phone,
+  server,
+}) => {
+  const { search, adult } = flightsOn(server);
+  const user = await server.signUp();
+  await phone.open("/", user);
+  await fillSearch(phone, search, "Paris CDG, ORY, BVA");
+  await phone.picture("city-search");
+  await phone.tap("Rechercher des vols");
+  await phone.sees("Air France");
+  await phone.picture("city-offers");
+  await phone.tap("Corsair");
+  await fillPassenger(phone, { ...adult, givenNames: "" });
+  await phone.tap("Continuer");
+  await phone.sees("Ce champ est obligatoire");
+  await phone.picture("no-given-names");
+  await phone.tap("Un seul nom sur le passeport");
+  await phone.picture("single-name");
+  await phone.tap("Continuer");
+  await phone.pay();
+  await phone.sees("Paiement réussi");
+  const [booking] = (await ok(user.get("/flight-bookings"))).items;
+  expect(booking.segments[0].from).toBe("ORY");
+  expect(booking.passengers).toMatchObject([{ givenNames: null }]);
 });

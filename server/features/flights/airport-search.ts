@@ -4,7 +4,7 @@ import { nameOfCountry } from "@/contract/rules/countries";
 import { foldText } from "@/contract/rules/text";
 import { knownAirports, type KnownAirport } from "./airport-directory";
 
-const MAX_RESULTS = 12;
+const MAX_RESULTS = 15;
 
 /** Where our users fly most. They win ties, and show before anything is typed. */
 const FAVOURITES =
