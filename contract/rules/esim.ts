@@ -1,7 +1,7 @@
 import type { Language } from "../language";
 import { formatAllowance, MB_PER_GB } from "./data-size";
 
-export interface ActivationParts {
+interface ActivationParts {
   smdpAddress: string;
   /** The matching id. It may be empty. */
   activationCode: string;

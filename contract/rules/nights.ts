@@ -52,7 +52,7 @@ export function payoutTime(checkIn: string): Date {
   return arrivalTime(shiftDay(checkIn, 1));
 }
 
-export interface DatesProblem {
+interface DatesProblem {
   field: keyof StayDates;
   text: Localized;
 }

@@ -1,7 +1,7 @@
 import type { SmsSender } from "../platform/messaging.interface";
 import { callOutside, unexpectedReply } from "./outside-http";
 
-export interface KannelSettings {
+interface KannelSettings {
   url: string;
   username: string;
   password: string;

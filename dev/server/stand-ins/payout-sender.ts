@@ -5,7 +5,7 @@ import type {
 } from "@/server/features/payouts/payout-sender.interface";
 import type { Records } from "./records";
 
-export type SentPayout = PayoutResult & Pick<PayoutOrder, "phone" | "amount">;
+type SentPayout = PayoutResult & Pick<PayoutOrder, "phone" | "amount">;
 
 /** Refuses a number ending in 13. For one ending in 55 it times out although it has paid. */
 export function standInPayoutSender(

@@ -15,7 +15,7 @@ export interface OrangeSettings {
   currency: "XOF" | "OUV";
 }
 
-export type OrangeApi = <Schema extends z.ZodTypeAny>(
+type OrangeApi = <Schema extends z.ZodTypeAny>(
   request: { path: string; body: object; schema: Schema },
   signal: AbortSignal,
 ) => Promise<z.output<Schema>>;

@@ -18,7 +18,7 @@ interface WaveRequest {
   idempotencyKey?: string;
 }
 
-export interface WaveReply {
+interface WaveReply {
   status: number;
   /** Wave's code, when it turned the request down. After a 408, 429 or 5xx the outcome is unknown. */
   refusal: string | undefined;
@@ -26,7 +26,7 @@ export interface WaveReply {
   expect<Schema extends z.ZodTypeAny>(schema: Schema): z.output<Schema>;
 }
 
-export type WaveApi = (
+type WaveApi = (
   request: WaveRequest,
   signal: AbortSignal,
 ) => Promise<WaveReply>;

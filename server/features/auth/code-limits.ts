@@ -7,7 +7,7 @@ export interface Requester {
   device: string | undefined;
 }
 
-export type Allowance = [limit: RateLimit, key: string];
+type Allowance = [limit: RateLimit, key: string];
 
 // Côte d'Ivoire and Europe. SMS pumping aims at costly ranges elsewhere.
 const HOME_MARKETS = /^\+(225|3|4)/;

@@ -17,7 +17,7 @@ export interface NewMessage extends Member {
   clientId?: string;
 }
 
-export interface Recipient {
+interface Recipient {
   id: string;
   isActive: boolean;
   isSenderActive: boolean;

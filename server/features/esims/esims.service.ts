@@ -27,7 +27,7 @@ import { describeEsim } from "./esims.texts";
 /** Where our users travel most, in the order shown. */
 const POPULAR_COUNTRIES = ["CI", "FR", "SN", "MA", "BE", "GH", "US", "AE"];
 
-export interface EsimStore {
+interface EsimStore {
   destinations(): Promise<EsimDestination[]>;
   plans(country: string): Promise<EsimPlan[]>;
   reserve(buyer: Buyer, request: EsimRequest): Promise<EsimOrder>;

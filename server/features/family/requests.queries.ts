@@ -14,7 +14,7 @@ export interface Wish extends Pick<
   language: Language;
 }
 
-export interface RequestRow extends FamilyRequest, Wish {
+interface RequestRow extends FamilyRequest, Wish {
   userId: string;
   payerName: string;
   senderId: string | null;

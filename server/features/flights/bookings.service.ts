@@ -29,7 +29,7 @@ import { createPassportSafe } from "./passport-safe";
 import { ticketing } from "./ticketing";
 import { findTraveller, saveTraveller } from "./travellers.queries";
 
-export type ReserveFlight = (
+type ReserveFlight = (
   buyer: Buyer,
   request: FlightBookingRequest,
 ) => Promise<FlightBooking>;

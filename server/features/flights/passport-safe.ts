@@ -6,7 +6,7 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** A sealed value is nonce, ciphertext and tag. It opens only for the account that sealed it. */
-export interface PassportSafe {
+interface PassportSafe {
   seal(userId: string, text: string): Buffer;
   open(userId: string, sealed: Buffer): string;
 }

@@ -11,7 +11,7 @@ export type Account =
   | `sales:${Purpose}`
   | "refunds_due";
 
-export interface Movement {
+interface Movement {
   kind: "payment" | "load" | "refund_due" | "refund" | "payout" | "debt";
   /** What causes the movement. Each source can cause each kind only once. */
   sourceId: string;

@@ -51,7 +51,7 @@ export type SuspensionListener = (
   userId: string,
 ) => Promise<void>;
 
-export interface Reports {
+interface Reports {
   submit(report: NewReport): Promise<Report>;
   readFile(id: string): Promise<ReportFile>;
   resolve(id: string, resolution: Resolution, staffId: string): Promise<void>;

@@ -108,7 +108,7 @@ export function getEarnings(
     from payouts where host_id = ${hostId}`);
 }
 
-export interface Payee {
+interface Payee {
   name: string;
   account: PayoutAccount | null;
   isDeleted: boolean;

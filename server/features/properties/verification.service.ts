@@ -38,7 +38,7 @@ export interface Review {
   submission?: number | null;
 }
 
-export type JudgeProperty = (
+type JudgeProperty = (
   tx: Transaction,
   review: Review,
   verdict: Verdict,

@@ -10,7 +10,7 @@ import { findOrder, markDelivered, markShipped } from "./orders.queries";
 import { announceStep, wrongStep } from "./orders.texts";
 
 /** What can happen to an order once it is placed. Repeating a step changes nothing. */
-export interface Shipping {
+interface Shipping {
   ship(id: string, tracking: string): Promise<Order>;
   deliver(id: string): Promise<Order>;
   /** Staff give no `ownerId`. */

@@ -20,7 +20,7 @@ export interface Offer extends Article, DropDates {
   isListed: boolean;
 }
 
-export interface StockMove {
+interface StockMove {
   stockId: number;
   qty: number;
 }

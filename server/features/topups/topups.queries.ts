@@ -5,7 +5,7 @@ import { selectPage } from "@/server/platform/paging";
 import { sql } from "@/server/platform/sql";
 import { isListed } from "../purchases/purchases.queries";
 
-export type NewTopUp = Pick<
+type NewTopUp = Pick<
   TopUp,
   "kind" | "target" | "operator" | "bundleId" | "channel"
 >;

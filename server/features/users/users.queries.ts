@@ -8,7 +8,7 @@ import { sql, type Statement } from "@/server/platform/sql";
 
 export const IDENTIFIER_CONSTRAINTS = ["users_phone", "users_email"];
 
-export interface UserRow extends User {
+interface UserRow extends User {
   suspendedAt: string | null;
 }
 

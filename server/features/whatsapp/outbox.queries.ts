@@ -14,7 +14,7 @@ export interface Destination {
   userId?: string;
 }
 
-export interface OutgoingMessage {
+interface OutgoingMessage {
   message: ChatMessage;
   /** Null outside the 24 hours in which WhatsApp lets us write. */
   contact: Contact | null;

@@ -1,3 +1,4 @@
+import { stroke } from "../svg";
 import {
   bomber,
   bucketHat,
@@ -16,7 +17,6 @@ import {
   patch,
   placed,
   roofMark,
-  stroke,
   word,
 } from "./prints";
 

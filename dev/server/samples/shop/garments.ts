@@ -1,4 +1,5 @@
-import { shape, stroke } from "./prints";
+import { shape, stroke } from "../svg";
+import {} from "./prints";
 
 /** Drawn on a canvas of 800 by 1,000. */
 export interface Garment {

@@ -1,3 +1,5 @@
+import { shape, stroke } from "../svg";
+
 /** Fabrics, as SVG patterns to be used as `url(#name)`. */
 export const FABRICS = `
   <pattern id="bogolan" width="64" height="132" patternUnits="userSpaceOnUse">
@@ -30,12 +32,6 @@ export const FABRICS = `
   <pattern id="weave" width="4" height="4" patternUnits="userSpaceOnUse">
     <path d="M0 4 4 0" stroke="#000" stroke-opacity=".09"/>
   </pattern>`;
-
-export const stroke = (path: string, colour: string, width: number): string =>
-  `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
-
-export const shape = (path: string, fill: string): string =>
-  `<path d="${path}" fill="${fill}"/>`;
 
 export const placed = (
   x: number,

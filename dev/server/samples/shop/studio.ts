@@ -1,6 +1,7 @@
 import sharp from "sharp";
+import { shape, stroke } from "../svg";
 import type { Garment } from "./garments";
-import { FABRICS, shape, stroke } from "./prints";
+import { FABRICS } from "./prints";
 
 const VIEWS = { whole: "0 0 800 1000", closeUp: "200 270 400 500" };
 

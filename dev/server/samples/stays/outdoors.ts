@@ -1,3 +1,4 @@
+import { shape, stroke } from "../svg";
 import {
   at,
   box,
@@ -11,9 +12,7 @@ import {
   repeat,
   ripples,
   scatter,
-  shape,
   sky,
-  stroke,
   WOOD,
   type Decor,
 } from "./props";

@@ -1,3 +1,5 @@
+import { shape, stroke } from "../svg";
+
 // Pieces of scenery, as SVG on a 900 by 600 stage.
 
 export const LIGHTS = {
@@ -72,10 +74,6 @@ export const oval = (
   fill: string,
 ): string =>
   `<ellipse cx="${x}" cy="${y}" rx="${rx}" ry="${ry}" fill="${fill}"/>`;
-export const shape = (path: string, fill: string): string =>
-  `<path d="${path}" fill="${fill}"/>`;
-export const stroke = (path: string, color: string, width: number): string =>
-  `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
 export const at = (
   x: number,
   y: number,

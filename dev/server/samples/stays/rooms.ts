@@ -1,3 +1,4 @@
+import { shape, stroke } from "../svg";
 import type { Scene } from "./outdoors";
 import {
   at,
@@ -7,8 +8,6 @@ import {
   pottedPlant,
   rattanLamp,
   repeat,
-  shape,
-  stroke,
   WOOD,
   type Decor,
 } from "./props";
