@@ -7,7 +7,7 @@ const CHANNEL = "somogo_broadcast";
 // NOTIFY carries under 8,000 bytes, and a character takes up to four.
 const PIECES = /.{1,1900}/gsu;
 
-export interface Broadcast<Message> {
+interface Broadcast<Message> {
   send(message: Message): void;
   close(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { Logger as WorkerLogger, run } from "graphile-worker";
 import type { Logger } from "pino";
 import type { Database, Transaction } from "./database";
 import { sql, type Statement } from "./sql";
+import { forEachClaimed } from "./sweeps";
 
 /** Work that follows a commit. A payload holds ids, never personal data. */
 export interface Job<Payload> {
@@ -57,14 +58,9 @@ export async function enqueueClaimed(
   job: Job<{ id: string }>,
   claim: (tx: Transaction) => Promise<{ id: string }[]>,
 ): Promise<void> {
-  for (let claimed = 1; claimed > 0;) {
-    claimed = await db.transaction(async (tx) => {
-      const rows = await claim(tx);
-      for (const { id } of rows)
-        enqueue(tx, job, { id }, { key: `${job.name}:${id}` });
-      return rows.length;
-    });
-  }
+  await forEachClaimed(db, claim, (tx, { id }) =>
+    enqueue(tx, job, { id }, { key: `${job.name}:${id}` }),
+  );
 }
 
 export function workerLogger(log: Logger): WorkerLogger {

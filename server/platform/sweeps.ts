@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
+import type { Database, Transaction } from "./database";
 import { sql, type Statement } from "./sql";
 
 /**
@@ -18,6 +19,21 @@ export interface Sweep {
  */
 export function dueBatch(deadline: Statement, now: Date): Statement {
   return sql`${deadline} <= ${now} order by ${deadline} limit 200 for no key update skip locked`;
+}
+
+/** Acts on each row that `claim` gives, one transaction a batch, until none is left. */
+export async function forEachClaimed<Row>(
+  db: Database,
+  claim: (tx: Transaction) => Promise<Row[]>,
+  act: (tx: Transaction, row: Row) => void,
+): Promise<void> {
+  for (let claimed = 1; claimed > 0;) {
+    claimed = await db.transaction(async (tx) => {
+      const rows = await claim(tx);
+      for (const row of rows) act(tx, row);
+      return rows.length;
+    });
+  }
 }
 
 /** Gives a function that stops the sweeps and waits for those under way. */

@@ -3,6 +3,7 @@ import { threadRoute } from "@/contract/rules/routes";
 import { tidyLine } from "@/contract/rules/text";
 import type { Transaction } from "@/server/platform/database";
 import type { Platform } from "@/server/platform/platform.interface";
+import { forEachClaimed } from "@/server/platform/sweeps";
 import { withdrawNotifications } from "../notifications/notifications.queries";
 import { notify } from "../notifications/notifications.service";
 import type { Member } from "./conversations.queries";
@@ -36,11 +37,7 @@ function announce(platform: Platform, tx: Transaction, due: DueNotice): void {
 export async function notifyAbsentRecipients(
   platform: Platform,
 ): Promise<void> {
-  for (let claimed = 1; claimed > 0;) {
-    claimed = await platform.db.transaction(async (tx) => {
-      const notices = await claimDueNotices(tx);
-      for (const due of notices) announce(platform, tx, due);
-      return notices.length;
-    });
-  }
+  await forEachClaimed(platform.db, claimDueNotices, (tx, due) =>
+    announce(platform, tx, due),
+  );
 }

@@ -7,7 +7,7 @@ import type { Checkout, OpenedCheckout } from "./payment-provider.interface";
 
 export const PAYMENT_KEY_CONSTRAINT = "payments_request_key";
 
-export interface StoredCheckout extends Checkout {
+interface StoredCheckout extends Checkout {
   method: ProviderMethod;
   status: Payment["status"];
   expiresAt: string;

@@ -11,6 +11,10 @@ import { enqueue, type Job } from "@/server/platform/jobs";
 import type { Platform } from "@/server/platform/platform.interface";
 import { available, found } from "@/server/platform/refusal";
 import { notify } from "../notifications/notifications.service";
+import {
+  wordAnnouncement,
+  type Announcement,
+} from "../notifications/notifications.texts";
 import type { PaymentEvent } from "../payments/payment-provider.interface";
 import {
   findPayment,
@@ -41,7 +45,6 @@ import {
   announcements,
   notRefundable,
   refundedAnnouncement,
-  type Announcement,
 } from "./purchases.texts";
 
 export const fulfilJob: Job<{ id: string }> = { name: "purchases_fulfil" };
@@ -80,11 +83,11 @@ export class LifeCycle implements Settlement {
     announcement: Announcement,
     route = receiptRoute(purchase.id),
   ): void {
-    const text = inEachLanguage((language) => {
-      const [title, advice] = announcement[language];
-      const name = `${purchase.description[language].title} · ${formatXof(purchase.amount, language)}`;
-      return { title, body: advice ? `${name}. ${advice}` : name };
-    });
+    const text = wordAnnouncement(
+      announcement,
+      (language) =>
+        `${purchase.description[language].title} · ${formatXof(purchase.amount, language)}`,
+    );
     notify(this.platform, tx, {
       userId: purchase.userId,
       topic: "payments",

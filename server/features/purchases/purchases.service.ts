@@ -62,7 +62,7 @@ export interface Buyer {
   requestKey?: RequestKey;
 }
 
-export interface PaymentRequest {
+interface PaymentRequest {
   method: PaymentMethod;
   amount: number;
   purpose: Purpose;

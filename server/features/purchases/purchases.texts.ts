@@ -9,9 +9,7 @@ import {
 import type { Localized } from "@/contract/language";
 import { formatXof } from "@/contract/rules/money";
 import { Refusal } from "@/server/platform/refusal";
-
-/** A notification's title, and the sentence that follows the purchase's name and amount. */
-export type Announcement = Localized<[title: string, advice?: string]>;
+import type { Announcement } from "../notifications/notifications.texts";
 
 export const announcements = {
   declined: {

@@ -48,10 +48,7 @@ import { findDeliveryFee } from "./zones.queries";
 type Cart = StoredDestination & Pick<OrderRequest, "items">;
 type WantedOffer = Offer & { qty: number };
 
-export type PlaceOrder = (
-  buyer: Buyer,
-  request: OrderRequest,
-) => Promise<Order>;
+type PlaceOrder = (buyer: Buyer, request: OrderRequest) => Promise<Order>;
 
 function checkDropLimit(
   wanted: WantedOffer[],
