@@ -28,6 +28,13 @@ module.exports = {
   android: {
     package: "com.somogo.app",
     allowBackup: false,
+    // Libraries add these, but files come through the system's pickers and nothing is scheduled.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: asset("images/adaptive-icon.png"),
       backgroundColor: palette.brand,
