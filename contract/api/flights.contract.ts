@@ -83,7 +83,7 @@ export const flightSearchSchema = z
     problem(
       {
         fr: "Chaque bébé voyage sur les genoux d’un adulte.",
-        en: "Each infant travels on an adult's lap.",
+        en: "Each infant travels on an adult’s lap.",
       },
       "infants",
     ),

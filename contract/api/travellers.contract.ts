@@ -24,7 +24,7 @@ const nameField = z
         (name) => /^[A-Z ]*$/.test(name),
         problem({
           fr: "Utilisez les lettres latines du passeport, sans chiffre ni symbole.",
-          en: "Use the passport's Latin letters, with no digit or symbol.",
+          en: "Use the passport’s Latin letters, with no digit or symbol.",
         }),
       ),
   );

@@ -41,6 +41,13 @@ export async function restoreSavedQueries(): Promise<void> {
   await refreshQueries();
 }
 
+export function retryFailedQueries(): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: "active", predicate: ({ state }) => state.status === "error" },
+    { cancelRefetch: false },
+  );
+}
+
 /** Refetches what is on screen now, and everything else when it is next shown. */
 export function refreshQueries(): Promise<void> {
   return queryClient.invalidateQueries();

@@ -43,7 +43,7 @@ export const deletionTexts = defineTexts({
       "What you have paid for is still delivered. Unpaid purchases are cancelled, and your listings removed.",
     erased: `Your personal data is erased within ${ERASURE_DAYS} days. Payments stay in our books, without your name.`,
     confirmation: `Type ${DELETION_WORD}`,
-    confirm: "Delete for good",
+    confirm: "Delete permanently",
     done: "Your account has been deleted",
   },
 });

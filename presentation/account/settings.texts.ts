@@ -22,7 +22,7 @@ export const settingsTexts = defineTexts({
       remove: "Retirer cette adresse",
     },
     codeNeeded:
-      "Nous y envoyons un code de vérification. Vous pourrez ensuite l’utiliser pour vous connecter.",
+      "Après une vérification par code, vous pourrez vous en servir pour vous connecter.",
     removalDetail: (kept: string) =>
       `Vous ne pourrez plus vous connecter qu’avec ${kept}.`,
     smsUnavailable:
@@ -77,7 +77,7 @@ export const settingsTexts = defineTexts({
       remove: "Remove this address",
     },
     codeNeeded:
-      "We send it a code to check that it is yours. You can then use it to sign in.",
+      "Once a code has shown that it is yours, you can sign in with it.",
     removalDetail: (kept) => `You will only be able to sign in with ${kept}.`,
     smsUnavailable:
       "Text messages are not available, so a number cannot be checked at the moment.",

@@ -33,7 +33,7 @@ export const chatTexts = defineTexts({
     none: "No messages",
     noneDetail: "A question about a home? Message its host from the listing.",
     findStay: "Find a stay",
-    write: { host: "Message host", guest: "Message the guest" },
+    write: { host: "Message host", guest: "Message guest" },
     you: "You",
     fromMe: (text) => `You: ${text}`,
     today: "Today",

@@ -7,6 +7,8 @@ interface Props {
   /** An icon disc or a thumbnail. */
   leading?: ReactNode;
   title: string;
+  /** The title is a sentence, which must be read to its end. */
+  isSentence?: boolean;
   detail?: string;
   trailing?: ReactNode;
   /** Goes under the detail. */
@@ -17,6 +19,7 @@ interface Props {
 export function RowCard({
   leading,
   title,
+  isSentence,
   detail,
   trailing,
   children,
@@ -26,7 +29,7 @@ export function RowCard({
     <Card onPress={onPress} className="flex-row items-center gap-3 p-3">
       {leading}
       <View className="flex-1 gap-0.5">
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={isSentence ? undefined : 2}>
           {title}
         </AppText>
         {detail ? <AppText variant="caption">{detail}</AppText> : null}

@@ -14,7 +14,7 @@ export const esimTexts = defineTexts({
     noPlans: "Aucun forfait pour cette destination",
     otherDestination: "Choisir une autre destination",
     validFrom: {
-      first_use: "Démarre à la première connexion sur place",
+      first_use: "Démarre à l’arrivée",
       installation: "Démarre dès l’installation",
     },
     compatibility:
@@ -34,7 +34,7 @@ export const esimTexts = defineTexts({
       expired: "Expirée",
     },
     remaining: "Données restantes",
-    outOf: (total: string) => `restants sur ${total}`,
+    outOf: (total: string) => `sur ${total}`,
     left: (data: string) => `Il reste ${data}`,
     readAt: (moment: string) => `Relevé du ${moment}`,
     validUntil: (moment: string) => `Valable jusqu’au ${moment}`,
@@ -64,7 +64,6 @@ export const esimTexts = defineTexts({
       "Scannez le QR code, ou collez les codes ci-dessus dans la saisie manuelle.",
       "À l’arrivée, choisissez cette eSIM pour les données mobiles et activez son itinérance.",
     ],
-    receipt: "Voir le reçu",
   },
   en: {
     store: "eSIM store",
@@ -73,13 +72,13 @@ export const esimTexts = defineTexts({
     others: "Other destinations",
     from: (price) => `From ${price}`,
     noDestination: "No destination found",
-    noDestinationDetail: "Try the country's name, in English or French.",
+    noDestinationDetail: "Try the country’s name, in English or French.",
     plans: "Plans",
     dataOnly: "Data only. You keep your number and WhatsApp.",
     noPlans: "No plans for this destination",
     otherDestination: "Choose another destination",
     validFrom: {
-      first_use: "Starts when it first connects there",
+      first_use: "Starts on arrival",
       installation: "Starts once installed",
     },
     compatibility:
@@ -87,7 +86,7 @@ export const esimTexts = defineTexts({
     confirmCompatible: "Phone is compatible, continue",
     mine: "My eSIMs",
     past: "Expired",
-    none: "No current eSIM",
+    none: "No active eSIM",
     noneDetail: "Install one before you leave, and be online as you land.",
     buy: "Buy an eSIM",
     buyAgain: "Buy another plan",
@@ -98,9 +97,9 @@ export const esimTexts = defineTexts({
       expired: "Expired",
     },
     remaining: "Remaining data",
-    outOf: (total) => `left of ${total}`,
+    outOf: (total) => `of ${total}`,
     left: (data) => `${data} left`,
-    readAt: (moment) => `Read on ${moment}`,
+    readAt: (moment) => `Updated ${moment}`,
     validUntil: (moment) => `Valid until ${moment}`,
     expiredOn: (moment) => `Expired on ${moment}`,
     preparing:
@@ -128,6 +127,5 @@ export const esimTexts = defineTexts({
       "Scan the QR code, or paste the codes above into manual entry.",
       "On arrival, choose this eSIM for mobile data and turn on its data roaming.",
     ],
-    receipt: "See the receipt",
   },
 });

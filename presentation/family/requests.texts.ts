@@ -29,8 +29,8 @@ export const requestTexts = defineTexts({
   en: {
     title: "Request",
     asks: {
-      airtime: (name) => `${name} asks for airtime`,
-      electricity: (name) => `${name} asks for electricity`,
+      airtime: (name) => `${name} is asking for airtime`,
+      electricity: (name) => `${name} is asking for electricity`,
     },
     targets: { airtime: "Number", electricity: "Meter" },
     receivedOn: "Received on WhatsApp",

@@ -45,7 +45,6 @@ export const flightTexts = defineTexts({
       "Paiement reçu. Vos billets sont en cours d’émission : nous vous préviendrons.",
     notValid: "Cette réservation est annulée : elle ne permet pas de voyager.",
     share: "Partager le billet (PDF)",
-    payment: "Paiement et reçu",
     atTheAirport:
       "Présentez ce billet et le passeport de chaque passager à l’enregistrement. Il ne remplace pas la carte d’embarquement.",
   },
@@ -73,7 +72,7 @@ export const flightTexts = defineTexts({
       cancelled: "Cancelled",
     },
     gate: (gate) => `Gate ${gate}`,
-    plannedAt: (clock) => `Planned for ${clock}`,
+    plannedAt: (clock) => `Scheduled for ${clock}`,
     myFlight: "My flight",
     eTicket: "E-ticket",
     reference: "Booking reference",
@@ -84,15 +83,14 @@ export const flightTexts = defineTexts({
     departure: "Departure",
     arrival: "Arrival",
     cabin: "Cabin",
-    bags: "Bags for each seat",
+    bags: "Bags per seat",
     total: "Total",
     statusAt: (time) => `Flight status as of ${time}.`,
     issuing:
-      "Payment received. Your tickets are being issued: we'll notify you.",
+      "Payment received. Your tickets are being issued: we’ll notify you.",
     notValid: "This booking is cancelled: it is not valid for travel.",
     share: "Share the ticket (PDF)",
-    payment: "Payment and receipt",
     atTheAirport:
-      "Show this ticket and each passenger's passport at check-in. It is not a boarding pass.",
+      "Show this ticket and each passenger’s passport at check-in. It is not a boarding pass.",
   },
 });

@@ -31,6 +31,7 @@ export interface WriteState {
 }
 
 export interface Write<Input> extends WriteState {
+  isDone: boolean;
   run(input: Input): void;
 }
 
@@ -57,6 +58,7 @@ export function useWrite<
   const {
     mutate,
     isPending,
+    isSuccess,
     failureReason: error,
   } = useMutation({
     mutationFn: (input: Input) => action(input),
@@ -83,6 +85,7 @@ export function useWrite<
 
   return {
     isPending,
+    isDone: isSuccess,
     isDisabled: isPending || !isOnline,
     error,
     notice: text

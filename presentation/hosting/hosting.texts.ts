@@ -34,9 +34,9 @@ export const hostingTexts = defineTexts({
     },
     reason: (reason: string) => `Motif : ${reason}`,
     calendar: "Calendrier et prix",
-    calendarDetail: "Les changements s’appliquent aussitôt",
+    calendarDetail: "Avec effet immédiat",
     sync: "Synchronisation",
-    syncDetail: "Airbnb, Booking.com et autres calendriers",
+    syncDetail: "Airbnb, Booking.com et autres",
     edit: "Modifier l’annonce",
     unsentChanges: "Des modifications attendent d’être envoyées",
     preview: "Voir comme un voyageur",
@@ -50,7 +50,7 @@ export const hostingTexts = defineTexts({
     payoutDay: "Date du versement",
   },
   en: {
-    title: "Hosting",
+    title: "Host dashboard",
     tabs: {
       properties: "Properties",
       bookings: "Bookings",
@@ -60,7 +60,7 @@ export const hostingTexts = defineTexts({
     noProperties: "Welcome your first guests",
     noPropertiesDetail: `Describe your home: our team visits it, then publishes it. You are paid on Wave or Orange Money, less ${COMMISSION_PERCENT}%.`,
     noBookings: "No bookings",
-    noBookingsDetail: "You will be told as soon as a guest has paid.",
+    noBookingsDetail: "We will notify you as soon as a guest has paid.",
     untitled: "Untitled property",
     property: "My property",
     statuses: {
@@ -71,7 +71,7 @@ export const hostingTexts = defineTexts({
       suspended: "Suspended",
     },
     statusAdvice: {
-      draft: "Finish the listing to ask for our team's visit.",
+      draft: "Finish the listing to ask for our team’s visit.",
       pending:
         "Our team will contact you about the visit. Until then, the home is not in search results.",
       verified: "Guests can book it.",
@@ -83,7 +83,7 @@ export const hostingTexts = defineTexts({
     calendar: "Calendar and prices",
     calendarDetail: "Changes apply at once",
     sync: "Calendar sync",
-    syncDetail: "Airbnb, Booking.com and other calendars",
+    syncDetail: "Airbnb, Booking.com and others",
     edit: "Edit the listing",
     unsentChanges: "Some changes are waiting to be submitted",
     preview: "View as a guest",

@@ -22,7 +22,7 @@ export const listingFormTexts = defineTexts({
     district: "Quartier (facultatif)",
     address: "Adresse",
     addressExample: "Quartier, rue, repère",
-    onlyAfterPaying: "Visible du voyageur après son paiement seulement.",
+    onlyAfterPaying: "Le voyageur n’y a accès qu’après avoir payé.",
     pin: "Position GPS",
     pinHint: "Touchez la carte, ou collez des coordonnées.",
     pinHintWithoutMap:
@@ -35,7 +35,6 @@ export const listingFormTexts = defineTexts({
     arrivalNotes: "Consignes d’arrivée (facultatif)",
     tourUrl: "Lien de visite virtuelle (facultatif)",
     submit: "Envoyer pour vérification",
-    fixFields: "Corrigez les champs signalés.",
   },
   en: {
     newTitle: "New property",
@@ -64,11 +63,10 @@ export const listingFormTexts = defineTexts({
     pinHintWithoutMap: "Paste the coordinates that your map app gives.",
     usePosition: "Use my location",
     noPosition: "Your location is not available. Type the coordinates.",
-    welcome: "Welcome",
+    welcome: "For your guests",
     rulesExample: "No parties. No smoking. Quiet after 10 pm.",
     arrivalNotes: "Arrival notes (optional)",
     tourUrl: "Virtual tour link (optional)",
     submit: "Submit for verification",
-    fixFields: "Correct the marked fields.",
   },
 });

@@ -28,7 +28,7 @@ export const payoutTexts = defineTexts({
     },
   },
   en: {
-    upcoming: "To come",
+    upcoming: "Upcoming",
     received: "Paid so far",
     empty: "No payouts",
     emptyDetail: "Each stay is paid to you 24 hours after the guest checks in.",

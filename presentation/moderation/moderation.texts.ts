@@ -48,10 +48,10 @@ export const moderationTexts = defineTexts({
     blockedDetail:
       "What someone writes to you while blocked is never delivered.",
     blockedUsers: "Blocked users",
-    nobodyBlocked: "You have blocked nobody",
-    nobodyBlockedDetail: "To block someone, open your conversation's menu.",
+    nobodyBlocked: "No blocked users",
+    nobodyBlockedDetail: "To block someone, open your conversation’s menu.",
     title: "Report",
-    sent: "Thank you, it is reported",
+    sent: "Thanks for reporting this",
     sentDetail:
       "You will no longer see it. Our team will look into it, without saying who reported it.",
     reason: "Reason (optional)",

@@ -49,7 +49,7 @@ export const reportQueueTexts = defineTexts({
   },
   en: {
     title: "Reports",
-    statuses: { open: "To handle", resolved: "Handled" },
+    statuses: { open: "Open", resolved: "Resolved" },
     none: "No reports",
     targets: {
       message: "Reported message",

@@ -24,6 +24,7 @@ export const receiptTexts = defineTexts({
     tokenHelp: "Saisissez ce code sur le compteur, puis validez.",
     tokensHelp:
       "Saisissez tous ces codes sur le compteur, dans l’ordre, en validant après chacun.",
+    seeReceipt: "Voir le reçu",
     share: "Partager le reçu",
     buyAgain: "Refaire cette opération",
     finishPayment: "Terminer le paiement",
@@ -84,8 +85,9 @@ export const receiptTexts = defineTexts({
     tokenHelp: "Enter this token on the meter, then confirm.",
     tokensHelp:
       "Enter all these tokens on the meter, in order, confirming after each.",
+    seeReceipt: "View the receipt",
     share: "Share the receipt",
-    buyAgain: "Repeat this operation",
+    buyAgain: "Repeat this top-up",
     finishPayment: "Finish paying",
     open: {
       order: "View the order",

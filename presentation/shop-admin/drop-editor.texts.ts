@@ -53,7 +53,7 @@ export const dropEditorTexts = defineTexts({
     startTime: "Opening time",
     endDay: "End",
     endTime: "End time",
-    localTime: "Times are on this phone's clock.",
+    localTime: "Times are on this phone’s clock.",
     noEnd: "No end date",
     noEndDetail: "For rare pieces, on sale while stock lasts.",
     publish: "Publish",

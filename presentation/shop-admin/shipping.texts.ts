@@ -29,7 +29,7 @@ export const shippingTexts = defineTexts({
     call: "Call the recipient",
     ship: "Mark as shipped",
     trackingHint:
-      "Carrier and number, or the courier's name. The customer will see it.",
+      "Carrier and number, or the courier’s name. The customer will see it.",
     correctTracking: "Correct the tracking",
     deliver: "Mark as delivered",
     deliverTitle: "Has the parcel arrived?",

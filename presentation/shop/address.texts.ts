@@ -18,8 +18,8 @@ export const addressTexts = defineTexts({
   },
   en: {
     change: "Change",
-    name: "Recipient's name",
-    phone: "Recipient's phone",
+    name: "Recipient’s name",
+    phone: "Recipient’s phone",
     phoneHint: "The courier will call this number.",
     commune: "Commune",
     quartier: "Neighbourhood",

@@ -55,7 +55,7 @@ export const shopTexts = defineTexts({
     soldOutSizes: (sizes) => `Sold out in ${sizes}`,
     quantity: "Quantity",
     limit: `At most ${MAX_UNITS_PER_DROP} items per drop`,
-    limitReached: `You have reached this drop's limit of ${MAX_UNITS_PER_DROP} items, cart included.`,
+    limitReached: `You have reached this drop’s limit of ${MAX_UNITS_PER_DROP} items, cart included.`,
     allInCart: "All that is left in this size is already in your cart.",
     add: "Add to cart",
     added: "Added to cart",

@@ -17,7 +17,6 @@ export const bookingTexts = defineTexts({
     address: "Adresse",
     coordinates: "Coordonnées GPS",
     price: "Prix",
-    receipt: "Voir le reçu",
     pay: "Payer",
     cancelledBy: {
       guest: "Annulé par le voyageur.",
@@ -57,7 +56,6 @@ export const bookingTexts = defineTexts({
     address: "Address",
     coordinates: "GPS coordinates",
     price: "Price",
-    receipt: "See the receipt",
     pay: "Pay",
     cancelledBy: {
       guest: "Cancelled by the guest.",

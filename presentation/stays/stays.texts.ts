@@ -44,9 +44,9 @@ export const searchTexts = defineTexts({
     clearFilters: "Clear the filters",
     empty: "No stays for these dates",
     emptyDetail: (city) =>
-      `Nothing is free in ${city}. Try other dates or another city.`,
-    emptyNearby: `Nothing is free within ${NEARBY_KM} km of you. Search by city.`,
-    emptyFiltered: "No free home matches your filters.",
+      `Nothing is available in ${city}. Try other dates or another city.`,
+    emptyNearby: `Nothing is available within ${NEARBY_KM} km of you. Search by city.`,
+    emptyFiltered: "No available home matches your filters.",
     changeDates: "Change the dates",
     perNight: (price) => `${price} / night`,
     totalFor: (nights) => `for ${nights}, fee included`,

@@ -46,8 +46,8 @@ export const tripTexts = defineTexts({
       "With a stay booked here, you get a single PDF for the visa application.",
     visaTitle: "Booking confirmation",
     visaIntro:
-      "For a visa application. The return flight and the lodging below are confirmed and paid for.",
-    lodging: "Lodging",
+      "For a visa application. The return flight and the accommodation below are confirmed and paid for.",
+    lodging: "Accommodation",
     home: "Home",
     address: "Address",
     host: "Host",

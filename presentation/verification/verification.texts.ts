@@ -35,7 +35,7 @@ export const verificationTexts = defineTexts({
     },
     empty: "No properties here",
     emptyDetail: "Listings that hosts submit arrive under “To visit”.",
-    contact: "Host's contact",
+    contact: "Host’s contact",
     arrivalNotes: "Arrival notes",
     verify: "Verify",
     verifyTitle: "Publish this property",

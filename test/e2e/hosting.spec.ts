@@ -28,7 +28,7 @@ async function givePayoutNumber(phone, server, host, number) {
   const code = phone.page.locator("[autocomplete=one-time-code]");
   await code.waitFor();
   await code.fill(await lastCodeSentTo(server, host));
-  await phone.sees(`Wave · +225 ${number}`);
+  await phone.sees(`Wave +225 ${number}`);
 }
 
 test("acceptance check 4: pending property hidden, then from the visit to the payout", async ({

@@ -210,7 +210,7 @@ test("a search that is slow, fails or has no network says so", async ({
     status: 500,
     json: { code: "server_error", message: "Un problème est survenu." },
   });
-  await phone.sees("Impossible d’afficher cet écran");
+  await phone.sees("Chargement impossible");
   await phone.picture("stays-error");
   await phone.tap("Réessayer");
   await phone.sees("Appartement avec terrasse");

@@ -16,10 +16,10 @@ export function IdentityCard({ user }: { user: User }): ReactNode {
   const language = useLanguage();
   return (
     <Card
-      className="flex-row items-center gap-4 p-4"
+      className="flex-row items-center gap-3 p-4"
       onPress={() => router.push("/settings")}
     >
-      <Avatar name={user.name} size={64} />
+      <Avatar name={user.name} size={56} />
       <View className="flex-1">
         <AppText variant="section" numberOfLines={2}>
           {user.name}
@@ -27,7 +27,7 @@ export function IdentityCard({ user }: { user: User }): ReactNode {
         <AppText numberOfLines={1}>
           {formatIdentifier(user.phone ?? user.email ?? "")}
         </AppText>
-        <AppText variant="caption">
+        <AppText variant="small">
           {t.memberSince(formatInstant(user.createdAt, language, "month"))}
         </AppText>
       </View>

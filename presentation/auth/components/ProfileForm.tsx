@@ -9,6 +9,7 @@ import { updateAccount } from "@/core/auth/auth.actions";
 import { ChipsField } from "@/presentation/components/forms/ChipsField";
 import { PickerField } from "@/presentation/components/forms/PickerField";
 import { TextField } from "@/presentation/components/forms/TextField";
+import { AskBeforeLeaving } from "@/presentation/components/layout/AskBeforeLeaving";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useCountryOptions } from "@/presentation/hooks/useCountryOptions";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
@@ -61,6 +62,10 @@ export function ProfileForm({ user, submitLabel, onSaved }: Props): ReactNode {
         label={submitLabel}
         onPress={form.handleSubmit(save.run)}
       />
+      {/* A newcomer has nowhere to go back to. */}
+      {user.name !== "" && (
+        <AskBeforeLeaving isDirty={form.formState.isDirty} write={save} />
+      )}
     </>
   );
 }

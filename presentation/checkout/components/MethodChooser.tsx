@@ -61,6 +61,11 @@ export function MethodChooser({
     useCheckoutStore((state) => state.lastMethod),
   );
 
+  // The method proposed comes first, or a small screen would hide what Pay is about to use.
+  const [proposed] = useState(method);
+  options.sort(
+    (a, b) => Number(b.method === proposed) - Number(a.method === proposed),
+  );
   const payment = useWrite(startPayment, {
     keyed: true,
     onSuccess({ checkoutUrl }) {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { retryFailedQueries } from "@/core/api/query-client";
 import { useErrorText } from "../../hooks/useErrorText";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { Loadable } from "../../hooks/useRead";
@@ -34,7 +35,11 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
       color="failure"
       title={t.loadFailed}
       detail={errorText}
-      action={{ label: t.retry, onPress: query.refetch }}
+      action={{
+        label: t.retry,
+        // The outage also hit the parts of the screen that show no error of their own.
+        onPress: () => Promise.all([query.refetch(), retryFailedQueries()]),
+      }}
     />
   );
 }

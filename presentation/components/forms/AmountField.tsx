@@ -23,7 +23,10 @@ export function AmountField<Values extends FieldValues, Output>({
   ...props
 }: Props<Values, Output>): ReactNode {
   const language = useLanguage();
-  const { field } = useController({ control: props.control, name: props.name });
+  const { field, fieldState } = useController({
+    control: props.control,
+    name: props.name,
+  });
   const amount = parseWholeNumber(String(field.value ?? ""));
   const euros = amount ? ` ≈ ${formatAsEuros(amount, language)}` : "";
   return (
@@ -36,6 +39,9 @@ export function AmountField<Values extends FieldValues, Output>({
             {CURRENCY_NAMES[language] + euros}
           </AppText>
         }
+        // A saved amount is grouped; one being typed is left alone, or the caret would jump.
+        {...(amount &&
+          !fieldState.isDirty && { value: formatNumber(amount, language) })}
         {...props}
       />
       {suggestions && (

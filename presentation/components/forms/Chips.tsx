@@ -32,7 +32,7 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-12 items-center justify-center rounded-full border active:opacity-70 ${selected ? "border-brand bg-brand" : "border-line bg-card"} ${fill ? "grow px-3" : "px-4"} ${disabled ? "opacity-40" : ""}`}
+      className={`min-h-11 min-w-12 max-w-full items-center justify-center rounded-full border active:opacity-70 ${selected ? "border-brand bg-brand" : "border-line bg-card"} ${fill ? "grow px-3" : "px-4"} ${disabled ? "opacity-40" : ""}`}
     >
       <AppText variant="label" className={disabled ? "line-through" : ""}>
         {label}

@@ -20,7 +20,7 @@ export function DateInput({
       aria-label={label}
       aria-invalid={invalid}
       onChange={(event) => onChange(event.target.value)}
-      className={`min-h-14 w-full min-w-0 rounded-2xl border-2 bg-transparent px-3 text-base text-main outline-none focus:border-badge ${invalid ? "border-failure" : "border-line"}`}
+      className={`min-h-14 w-full min-w-0 rounded-2xl border-2 bg-transparent px-3 text-base outline-none focus:border-badge focus:text-main ${range.value ? "text-main" : "text-muted"} ${invalid ? "border-failure" : "border-line"}`}
     />
   );
 }

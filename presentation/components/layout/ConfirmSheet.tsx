@@ -1,9 +1,12 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
+import { useTexts } from "../../hooks/useTexts";
 import { useWrite } from "../../hooks/useWrite";
 import { AppText } from "../AppText";
-import type { ButtonProps } from "../Button";
+import { Button, type ButtonProps } from "../Button";
+import { commonTexts } from "../common.texts";
 import { WriteButton } from "../WriteButton";
 import { Sheet } from "./Sheet";
+import { AskInSheetContext, SheetQuestion } from "./SheetQuestion";
 
 interface Props extends Pick<ButtonProps, "label" | "variant"> {
   title: string;
@@ -24,25 +27,29 @@ export function ConfirmSheet({
   onDone,
   onClose,
 }: Props): ReactNode {
+  const t = useTexts(commonTexts);
   const write = useWrite(action, {
     onSuccess() {
       onClose();
       onDone?.();
     },
   });
-  return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={
-        <WriteButton
-          write={write}
-          variant={variant}
-          label={label}
-          onPress={write.run}
-        />
-      }
-    >
+  const confirm = (
+    <WriteButton
+      write={write}
+      variant={variant}
+      label={label}
+      onPress={write.run}
+    />
+  );
+
+  return use(AskInSheetContext) ? (
+    <SheetQuestion title={title} detail={detail}>
+      {confirm}
+      <Button variant="link" label={t.back} onPress={onClose} />
+    </SheetQuestion>
+  ) : (
+    <Sheet title={title} onClose={onClose} footer={confirm}>
       <AppText>{detail}</AppText>
     </Sheet>
   );

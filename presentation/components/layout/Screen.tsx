@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { Platform, ScrollView } from "react-native";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { ScreenFrame, type FrameProps } from "./ScreenFrame";
 
@@ -14,6 +14,8 @@ export function Screen({ children, onRefresh, ...frame }: Props): ReactNode {
     <ScreenFrame {...frame}>
       <ScrollView
         contentContainerClassName="gap-4 p-4"
+        // In a browser, a screen with no control must still scroll from the keyboard.
+        tabIndex={Platform.select({ web: 0 })}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
       >

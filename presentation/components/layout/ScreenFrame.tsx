@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSystemBack } from "../../hooks/useSystemBack";
 import { useTexts } from "../../hooks/useTexts";
 import { InboxButton } from "../../notifications/components/InboxButton";
 import { AppText } from "../AppText";
@@ -39,6 +40,7 @@ export function ScreenFrame({
 }: FrameProps & { children: ReactNode }): ReactNode {
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
+  useSystemBack(place === "stack" ? onBack : undefined, onBack === goBack);
   return (
     <View
       className="flex-1 bg-page"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -12,6 +12,7 @@ import { AppText } from "../AppText";
 import { commonTexts } from "../common.texts";
 import { OfflineStrip } from "../feedback/OfflineStrip";
 import { IconButton } from "../IconButton";
+import { AskInSheetContext } from "./SheetQuestion";
 
 interface Props {
   title: string;
@@ -32,6 +33,14 @@ export function Sheet({
 }: Props): ReactNode {
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
+  const [question, ask] = useState<ReactNode>();
+  const bottom = question ?? footer;
+
+  function close(): void {
+    ask(undefined);
+    onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -39,7 +48,7 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
@@ -50,7 +59,7 @@ export function Sheet({
             aria-hidden
             tabIndex={-1}
             className="absolute inset-0"
-            onPress={() => onClose()}
+            onPress={close}
           />
           <View
             className={`w-full max-w-phone shrink rounded-t-3xl border-t border-line bg-page ${tall ? "flex-1" : ""}`}
@@ -65,22 +74,24 @@ export function Sheet({
               >
                 {title}
               </AppText>
-              <IconButton icon="close" label={t.close} onPress={onClose} />
+              <IconButton icon="close" label={t.close} onPress={close} />
             </View>
             <OfflineStrip />
-            {tall ? (
-              children
-            ) : (
-              <ScrollView
-                contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-                keyboardShouldPersistTaps="handled"
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer ? (
-              <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>
-            ) : null}
+            <AskInSheetContext value={ask}>
+              {tall ? (
+                children
+              ) : (
+                <ScrollView
+                  contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+                  keyboardShouldPersistTaps="handled"
+                >
+                  {children}
+                </ScrollView>
+              )}
+              {bottom ? (
+                <View className="gap-2 px-4 pb-4 pt-2">{bottom}</View>
+              ) : null}
+            </AskInSheetContext>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { EsimOrder } from "@/contract/api/esims.contract";
-import { receiptRoute } from "@/contract/rules/routes";
 import { AppText } from "@/presentation/components/AppText";
-import { Menu, MenuRow } from "@/presentation/components/MenuRow";
-import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
+import { MenuRow } from "@/presentation/components/MenuRow";
 import { useTexts } from "@/presentation/hooks/useTexts";
+import { PurchaseMenu } from "@/presentation/receipts/components/PurchaseMenu";
 import { esimTexts } from "../esims.texts";
 import { useEsimStatus } from "../hooks/useEsimStatus";
 import { ActivationCard } from "./ActivationCard";
@@ -20,19 +19,13 @@ export function EsimDetails({ esim }: { esim: EsimOrder }): ReactNode {
       <UsageCard esim={esim} />
       <ActivationCard esim={esim} />
       {(status === "issued" || status === "installed") && <InstallGuide />}
-      <Menu>
+      <PurchaseMenu id={esim.id}>
         <MenuRow
           icon="add-circle"
           label={t.buyAgain}
           onPress={() => router.push(`/esims/store/${esim.country}`)}
         />
-        <MenuRow
-          icon="receipt"
-          label={t.receipt}
-          onPress={() => router.push(receiptRoute(esim.id))}
-        />
-      </Menu>
-      <NeedHelpButton purchaseId={esim.id} />
+      </PurchaseMenu>
       {esim.iccid ? (
         <AppText
           variant="caption"

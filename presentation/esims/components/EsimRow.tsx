@@ -25,8 +25,9 @@ export function EsimRow({ esim }: { esim: EsimOrder }): ReactNode {
           ? t.left(formatDataSize(esim.remainingMb ?? 0, language))
           : formatPlan(esim, language)
       }
-      trailing={<EsimStatusPill status={status} />}
       onPress={() => router.push(productRoute("esim", esim.id))}
-    />
+    >
+      <EsimStatusPill status={status} />
+    </RowCard>
   );
 }

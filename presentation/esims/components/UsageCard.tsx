@@ -27,7 +27,7 @@ function DataGauge({ esim }: { esim: EsimOrder }): ReactNode {
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <AppText variant="title">
-          {formatDataSize(remainingMb, language)}
+          {t.left(formatDataSize(remainingMb, language))}
         </AppText>
         <AppText variant="caption">
           {t.outOf(formatDataSize(allowanceMb(esim), language))}

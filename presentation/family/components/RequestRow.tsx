@@ -17,6 +17,7 @@ export function RequestRow({ request }: { request: FamilyRequest }): ReactNode {
     <RowCard
       leading={<IconDisc name="logo-whatsapp" color="success" />}
       title={t.asks[kind](relativeName)}
+      isSentence
       detail={formatXof(amount, useLanguage())}
       trailing={<Icon name="chevron-forward" color="muted" size={18} />}
       onPress={() => router.push(requestRoute(id))}

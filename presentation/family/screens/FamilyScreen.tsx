@@ -40,7 +40,7 @@ function RelativeRow({ relative }: { relative: Relative }): ReactNode {
             <AppText variant="label">
               {formatXof(lastTopUp.amount, language)}
             </AppText>
-            <AppText variant="caption">
+            <AppText variant="small">
               {formatInstant(lastTopUp.createdAt, language, "dayMonth")}
             </AppText>
           </>

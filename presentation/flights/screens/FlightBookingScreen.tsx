@@ -1,17 +1,14 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { FlightBooking } from "@/contract/api/flights.contract";
 import { routeName } from "@/contract/rules/itinerary";
 import { formatXof } from "@/contract/rules/money";
 import { ticketName } from "@/contract/rules/passengers";
-import { receiptRoute } from "@/contract/rules/routes";
 import {
   flightBookingQuery,
   flightBookingsQuery,
 } from "@/core/flights/flights.actions";
 import { formatInstant } from "@/contract/rules/dates";
 import { AppText } from "@/presentation/components/AppText";
-import { Button } from "@/presentation/components/Button";
 import { Card } from "@/presentation/components/Card";
 import { CopyRow } from "@/presentation/components/CopyRow";
 import { FactRows } from "@/presentation/components/FactRows";
@@ -22,9 +19,9 @@ import { Section } from "@/presentation/components/layout/Section";
 import { Pill } from "@/presentation/components/Pill";
 import { RowCard } from "@/presentation/components/RowCard";
 import { SharePdfButton } from "@/presentation/components/SharePdfButton";
-import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { useSavedItem } from "@/presentation/hooks/useRead";
 import { useLanguage, useTexts } from "@/presentation/hooks/useTexts";
+import { PurchaseMenu } from "@/presentation/receipts/components/PurchaseMenu";
 import { PurchaseStatePill } from "@/presentation/receipts/components/PurchaseStatePill";
 import { RestOfTrip } from "@/presentation/trips/components/RestOfTrip";
 import { JourneyDetails } from "../components/JourneyDetails";
@@ -100,12 +97,7 @@ function Ticket({ booking, onRefresh }: Props): ReactNode {
           total={{ label: t.total, value: formatXof(booking.total, language) }}
         />
       </Card>
-      <Button
-        variant="link"
-        label={t.payment}
-        onPress={() => router.push(receiptRoute(id))}
-      />
-      <NeedHelpButton purchaseId={id} />
+      <PurchaseMenu id={id} />
     </Screen>
   );
 }

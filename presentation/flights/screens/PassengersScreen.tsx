@@ -15,6 +15,7 @@ import { Button } from "@/presentation/components/Button";
 import { commonTexts } from "@/presentation/components/common.texts";
 import { FactRows } from "@/presentation/components/FactRows";
 import { Notice } from "@/presentation/components/feedback/Notice";
+import { FormProblems } from "@/presentation/components/forms/FormProblems";
 import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { goBack } from "@/presentation/components/layout/ScreenFrame";
@@ -69,9 +70,7 @@ function ReserveButton({
   }
   return (
     <>
-      {errors.passengers?.some?.(Boolean) && (
-        <Notice tone="failure" text={t.checkFields} />
-      )}
+      <FormProblems errors={errors.passengers?.filter?.(Boolean) ?? []} />
       {isNewPrice && (
         <Notice
           tone="waiting"

@@ -38,7 +38,7 @@ export function TravellersScreen(): ReactNode {
             trailing={
               <IconButton
                 icon="trash-outline"
-                color="failure"
+                color="muted"
                 label={t.remove(fullName(traveller))}
                 onPress={() => setRemoving(traveller)}
               />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { helpMessageSchema } from "@/contract/api/help.contract";
 import { TextField } from "@/presentation/components/forms/TextField";
+import { AskBeforeLeaving } from "@/presentation/components/layout/AskBeforeLeaving";
 import { WriteButton } from "@/presentation/components/WriteButton";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 import { useWrite } from "@/presentation/hooks/useWrite";
@@ -27,6 +28,7 @@ export function HelpMessageForm({
         label={sendLabel}
         onPress={form.handleSubmit(({ text }) => write.run(text))}
       />
+      <AskBeforeLeaving isDirty={form.formState.isDirty} write={write} />
     </>
   );
 }

@@ -38,11 +38,11 @@ export function EarningsSummary(): ReactNode {
       {!account && <Notice tone="waiting" text={t.noNumber} />}
       <Menu>
         <MenuRow
-          icon="phone-portrait-outline"
+          icon="phone-portrait"
           label={account ? t.number : t.addNumber}
           detail={
             account
-              ? `${PAYMENT_METHOD_NAMES[account.method][language]} · ${formatPhone(account.phone)}`
+              ? `${PAYMENT_METHOD_NAMES[account.method][language]}\n${formatPhone(account.phone)}`
               : undefined
           }
           onPress={() => setIsChanging(true)}

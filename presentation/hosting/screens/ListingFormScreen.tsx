@@ -12,6 +12,7 @@ import {
   type OpenListing,
 } from "@/core/hosting/listing-drafts";
 import { Notice } from "@/presentation/components/feedback/Notice";
+import { FormProblems } from "@/presentation/components/forms/FormProblems";
 import { StepperRow } from "@/presentation/components/forms/Stepper";
 import { TextField } from "@/presentation/components/forms/TextField";
 import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
@@ -54,12 +55,12 @@ function ListingEditor({
       title={title}
       footer={
         <>
-          {isSubmitted && Object.keys(errors).length > 0 && (
-            <Notice
-              tone="failure"
-              text={errors.media?.message ?? t.fixFields}
-            />
-          )}
+          {isSubmitted &&
+            (errors.media?.message ? (
+              <Notice tone="failure" text={errors.media.message} />
+            ) : (
+              <FormProblems errors={errors} />
+            ))}
           <WriteButton
             write={submit}
             label={t.submit}

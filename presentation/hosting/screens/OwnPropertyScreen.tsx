@@ -30,13 +30,13 @@ export function OwnPropertyScreen({ id }: { id: string }): ReactNode {
             {isSubmitted && (
               <Menu>
                 <MenuRow
-                  icon="calendar-outline"
+                  icon="calendar"
                   label={t.calendar}
                   detail={t.calendarDetail}
                   onPress={() => router.push(propertyRoute(id, "calendar"))}
                 />
                 <MenuRow
-                  icon="sync-outline"
+                  icon="sync"
                   label={t.sync}
                   detail={t.syncDetail}
                   onPress={() => router.push(propertyRoute(id, "sync"))}
@@ -45,7 +45,7 @@ export function OwnPropertyScreen({ id }: { id: string }): ReactNode {
             )}
             <Menu>
               <MenuRow
-                icon="create-outline"
+                icon="create"
                 label={t.edit}
                 detail={
                   isSubmitted && property.draft ? t.unsentChanges : undefined
@@ -54,14 +54,14 @@ export function OwnPropertyScreen({ id }: { id: string }): ReactNode {
               />
               {property.status === "verified" && (
                 <MenuRow
-                  icon="eye-outline"
+                  icon="eye"
                   label={t.preview}
                   onPress={() => router.push(`/stays/${id}`)}
                 />
               )}
               {property.draft && (
                 <MenuRow
-                  icon="trash-outline"
+                  icon="trash"
                   danger
                   label={t.discard}
                   onPress={() => setIsDiscarding(true)}

@@ -6,6 +6,7 @@ import { Button } from "@/presentation/components/Button";
 import { EmptyState } from "@/presentation/components/feedback/EmptyState";
 import { Chips } from "@/presentation/components/forms/Chips";
 import { TextField } from "@/presentation/components/forms/TextField";
+import { AskBeforeLeaving } from "@/presentation/components/layout/AskBeforeLeaving";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { goBack } from "@/presentation/components/layout/ScreenFrame";
 import { WriteButton } from "@/presentation/components/WriteButton";
@@ -61,6 +62,7 @@ export function ReportSentScreen({ id }: { id: string }): ReactNode {
         name="reason"
         label={t.reason}
       />
+      <AskBeforeLeaving isDirty={reason.trim() !== ""} write={explain} />
     </Screen>
   );
 }

@@ -53,6 +53,7 @@ export function InboxScreen(): ReactNode {
             />
           }
           title={item.title}
+          isSentence
           trailing={
             !item.readAt && (
               <View

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { Order } from "@/contract/api/orders.contract";
-import { checkoutRoute, receiptRoute } from "@/contract/rules/routes";
+import { checkoutRoute } from "@/contract/rules/routes";
 import { cancelOrder, orderQuery } from "@/core/shop/shop.actions";
 import { HoldCountdown } from "@/presentation/checkout/components/HoldCountdown";
 import { Button } from "@/presentation/components/Button";
@@ -9,11 +9,11 @@ import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { useRead } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
+import { PurchaseMenu } from "@/presentation/receipts/components/PurchaseMenu";
 import { receiptTexts } from "@/presentation/receipts/receipts.texts";
 import { AddressCard } from "@/presentation/shop/components/AddressCard";
 import { ArticleRow } from "@/presentation/shop/components/ArticleRow";
 import { TotalsCard } from "@/presentation/shop/components/TotalsCard";
-import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { CancelOrderButton } from "../components/CancelOrderButton";
 import { OrderProgress } from "../components/OrderProgress";
 import { orderTexts } from "../orders.texts";
@@ -45,16 +45,8 @@ export function OrderTrackingScreen({ id }: { id: string }): ReactNode {
       ))}
       <AddressCard destination={order} />
       <TotalsCard items={order.items} deliveryFee={order.deliveryFee} />
-      {order.receiptNo && (
-        <Button
-          variant="secondary"
-          icon="receipt-outline"
-          label={t.receipt}
-          onPress={() => router.push(receiptRoute(id))}
-        />
-      )}
+      <PurchaseMenu id={id} withReceipt={Boolean(order.receiptNo)} />
       <CancelOrderButton order={order} cancel={cancelOrder} />
-      <NeedHelpButton purchaseId={id} />
     </Screen>
   );
 

@@ -10,10 +10,10 @@ import { repeatPurchase } from "@/core/purchases/purchases.actions";
 import { useReserve } from "@/presentation/checkout/hooks/useReserve";
 import { Button } from "@/presentation/components/Button";
 import { WriteButton } from "@/presentation/components/WriteButton";
-import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { ReceiptOffers } from "@/presentation/family/components/ReceiptOffers";
 import { useTexts } from "@/presentation/hooks/useTexts";
 import { receiptTexts } from "../receipts.texts";
+import { PurchaseMenu } from "./PurchaseMenu";
 
 /** What can be done next with a purchase. */
 export function ReceiptActions({
@@ -53,7 +53,7 @@ export function ReceiptActions({
           onPress={() => repeat.run({ id })}
         />
       )}
-      <NeedHelpButton purchaseId={id} />
+      <PurchaseMenu id={id} withReceipt={false} />
     </>
   );
 }

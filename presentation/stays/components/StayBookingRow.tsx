@@ -23,7 +23,7 @@ export function StayBookingRow({
     <RowCard
       leading={<HomeThumbnail url={booking.coverUrl} />}
       title={booking.title}
-      detail={facts.filter(Boolean).join(" · ")}
+      detail={facts.filter(Boolean).join("\n")}
       onPress={() => router.push(bookingRoute(booking.id, seenBy))}
     >
       <BookingStatusPill status={booking.status} />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { formatPin } from "@/contract/rules/pin";
-import { checkoutRoute, receiptRoute } from "@/contract/rules/routes";
+import { checkoutRoute } from "@/contract/rules/routes";
 import {
   stayBookingQuery,
   stayBookingsQuery,
@@ -16,9 +16,9 @@ import { QueryScreen } from "@/presentation/components/layout/QueryScreen";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { Section } from "@/presentation/components/layout/Section";
 import { RowCard } from "@/presentation/components/RowCard";
-import { NeedHelpButton } from "@/presentation/help/components/NeedHelpButton";
 import { useSavedItem } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
+import { PurchaseMenu } from "@/presentation/receipts/components/PurchaseMenu";
 import { PlaceMap } from "@/presentation/maps/PlaceMap";
 import { bookingTexts } from "../bookings.texts";
 import { BookingOverview } from "../components/BookingOverview";
@@ -77,20 +77,14 @@ export function StayBookingScreen({ id }: { id: string }): ReactNode {
           <Section title={listing.rules}>
             <HouseRules rules={booking.rules} />
           </Section>
-          <Section
-            title={t.price}
-            action={{
-              label: t.receipt,
-              onPress: () => router.push(receiptRoute(id)),
-            }}
-          >
+          <Section title={t.price}>
             <PriceCard dates={booking} price={booking} />
           </Section>
           {booking.status === "confirmed" && (
             <CancellationTerms checkIn={booking.checkIn} />
           )}
+          <PurchaseMenu id={id} withReceipt={Boolean(booking.receiptNo)} />
           <CancelStayButton booking={booking} party="guest" />
-          <NeedHelpButton purchaseId={id} />
         </Screen>
       )}
     </QueryScreen>

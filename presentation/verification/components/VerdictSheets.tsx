@@ -10,11 +10,9 @@ import {
 } from "@/core/hosting/verification.actions";
 import { DateField } from "@/presentation/components/forms/DateField";
 import { TextField } from "@/presentation/components/forms/TextField";
-import { Sheet } from "@/presentation/components/layout/Sheet";
-import { WriteButton } from "@/presentation/components/WriteButton";
+import { FormSheet } from "@/presentation/components/layout/FormSheet";
 import { useSchemaForm } from "@/presentation/hooks/useSchemaForm";
 import { useTexts } from "@/presentation/hooks/useTexts";
-import { useWrite } from "@/presentation/hooks/useWrite";
 import { useToday } from "@/presentation/stays/hooks/useToday";
 import { verificationTexts } from "../verification.texts";
 
@@ -32,9 +30,15 @@ export function VerifySheet({ property, onDone, onClose }: Props): ReactNode {
   const form = useSchemaForm(visitForm, {
     visitedOn: property.visitedOn ?? today,
   });
-  const verify = useWrite(verifyProperty, { form, onSuccess: onDone });
   return (
-    <Sheet title={t.verifyTitle} onClose={onClose}>
+    <FormSheet
+      title={t.verifyTitle}
+      form={form}
+      label={t.publish}
+      save={(visit) => verifyProperty({ id, submission, ...visit })}
+      onSaved={onDone}
+      onClose={onClose}
+    >
       <DateField
         control={form.control}
         name="visitedOn"
@@ -42,14 +46,7 @@ export function VerifySheet({ property, onDone, onClose }: Props): ReactNode {
         hint={t.visitHint}
         max={today}
       />
-      <WriteButton
-        write={verify}
-        label={t.publish}
-        onPress={form.handleSubmit((visit) =>
-          verify.run({ id, submission, ...visit }),
-        )}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -61,12 +58,16 @@ export function TakeDownSheet({
 }: Props & { verdict: keyof typeof takeDownActions }): ReactNode {
   const t = useTexts(verificationTexts);
   const form = useSchemaForm(reasonForm, { reason: "" });
-  const takeDown = useWrite(takeDownActions[verdict], {
-    form,
-    onSuccess: onDone,
-  });
   return (
-    <Sheet title={t[verdict]} onClose={onClose}>
+    <FormSheet
+      title={t[verdict]}
+      form={form}
+      variant="danger"
+      label={t[verdict]}
+      save={({ reason }) => takeDownActions[verdict]({ id, reason })}
+      onSaved={onDone}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="reason"
@@ -74,14 +75,6 @@ export function TakeDownSheet({
         hint={t.reasonHint}
         multiline
       />
-      <WriteButton
-        write={takeDown}
-        variant="danger"
-        label={t[verdict]}
-        onPress={form.handleSubmit(({ reason }) =>
-          takeDown.run({ id, reason }),
-        )}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -17,29 +17,29 @@ export function BalanceCard(): ReactNode {
   const canLoad = useIsOffered("wallet");
 
   return (
-    <View className="flex-row flex-wrap items-end justify-between gap-3 overflow-hidden rounded-3xl bg-brand p-5">
+    <View className="overflow-hidden rounded-3xl bg-brand pb-3 pl-5 pr-3 pt-4">
       {/* The roof of the Somogo mark. */}
       <View className="absolute -right-6 top-10 h-48 w-48 rotate-45 rounded-3xl border-[20px] border-ink/10" />
-      <View className="gap-1">
-        <AppText variant="label">{t.balance}</AppText>
-        <AppText variant="headline">
-          {balance === undefined ? "…" : formatXof(balance, language)}
-        </AppText>
+      <AppText variant="label">{t.balance}</AppText>
+      <AppText variant="headline">
+        {balance === undefined ? "…" : formatXof(balance, language)}
+      </AppText>
+      <View className="mt-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="caption" color="main">
           {balance === undefined
             ? " "
             : `≈ ${formatAsEuros(balance, language)}`}
         </AppText>
+        {canLoad && (
+          <Button
+            variant="light"
+            compact
+            icon="add"
+            label={t.load}
+            onPress={() => router.push("/wallet/load")}
+          />
+        )}
       </View>
-      {canLoad && (
-        <Button
-          variant="light"
-          compact
-          icon="add"
-          label={t.load}
-          onPress={() => router.push("/wallet/load")}
-        />
-      )}
     </View>
   );
 }
