@@ -76,8 +76,7 @@ export const settingsTexts = defineTexts({
       replace: "Change the address",
       remove: "Remove this address",
     },
-    codeNeeded:
-      "Once a code has shown that it is yours, you can sign in with it.",
+    codeNeeded: "Confirm it with a code, and you can then use it to sign in.",
     removalDetail: (kept) => `You will only be able to sign in with ${kept}.`,
     smsUnavailable:
       "Text messages are not available, so a number cannot be checked at the moment.",

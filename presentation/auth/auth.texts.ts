@@ -39,7 +39,7 @@ export const authTexts = defineTexts({
       "Top-ups, bills, flights, stays, eSIMs and drops, between Europe and Côte d’Ivoire.",
     otherLanguage: "Français",
     methods: { phone: "Phone", email: "E-mail" },
-    phoneCountry: "Country of the number",
+    phoneCountry: "Country code",
     phone: "Mobile number",
     email: "E-mail address",
     sendCode: "Get a code",

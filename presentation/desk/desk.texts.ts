@@ -86,14 +86,14 @@ export const deskTexts = defineTexts({
       debt: "The balance to return after an account is deleted arrives here.",
     },
     stuckSteps: {
-      delivery: "Supplier silent",
+      delivery: "No supplier reply",
       refund: "Refund stuck",
       payout: "Payout stuck",
     },
     deletedAccount: "Deleted account",
     checkedAt: (when) => `Last checked: ${when}.\nThe check runs every day.`,
     checkNow: "Check now",
-    booksAgree: "The books are right",
+    booksAgree: "The books balance",
     booksAgreeDetail:
       "Payments, purchases, refunds, payouts and balances agree.",
     differenceCount: (count) =>

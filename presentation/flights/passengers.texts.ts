@@ -41,7 +41,7 @@ export const passengerTexts = defineTexts({
   en: {
     surname: "Surname",
     givenNames: "Given names",
-    singleName: "Only one name in the passport",
+    singleName: "Only one name on the passport",
     asInPassport: "As on the passport",
     onTicket: "Name printed on the ticket",
     checkPrinted: "It must match the two lines at the bottom of the passport.",

@@ -33,7 +33,7 @@ export const flightSearchTexts = defineTexts({
   },
   en: {
     title: "Flights",
-    roundTrip: "Return",
+    roundTrip: "Round trip",
     oneWay: "One way",
     from: "From",
     to: "To",

@@ -62,8 +62,8 @@ test("Payment shows the proposed method without scrolling, and each outcome is s
     ["delivered", "Paiement réussi", 3000, user.pay],
     ["refunded", "Remboursé", 1044, (id) => user.pay(id, "balance")],
     [
-      "failed",
-      "Paiement échoué",
+      "abandoned",
+      "Achat annulé",
       4000,
       (id) => user.post(`/purchases/${id}/abandon`),
     ],

@@ -29,7 +29,7 @@ export function PaymentOutcome({
 }): ReactNode {
   const t = useTexts(checkoutTexts);
   const common = useTexts(commonTexts);
-  const { open, states } = useTexts(receiptTexts);
+  const { open, states, endings } = useTexts(receiptTexts);
   const { id, purpose, state, endReason } = purchase;
   const retry = useWrite(repeatPurchase, {
     keyed: true,
@@ -57,7 +57,7 @@ export function PaymentOutcome({
       <OutcomeLayout
         purchase={purchase}
         symbol={<IconDisc name="close" color="failure" size={88} />}
-        heading={t.failed}
+        heading={endReason === "abandoned" ? endings.cancelled : t.failed}
         detail={t[endReason ?? "declined"]}
         footer={
           <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Platform, ScrollView } from "react-native";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { ScreenFrame, type FrameProps } from "./ScreenFrame";
+import { ScrollingColumn } from "./ScrollingColumn";
 
 interface Props extends FrameProps {
   children: ReactNode;
@@ -12,15 +12,12 @@ interface Props extends FrameProps {
 export function Screen({ children, onRefresh, ...frame }: Props): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
+      <ScrollingColumn
         contentContainerClassName="gap-4 p-4"
-        // In a browser, a screen with no control must still scroll from the keyboard.
-        tabIndex={Platform.select({ web: 0 })}
-        keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
       >
         {children}
-      </ScrollView>
+      </ScrollingColumn>
     </ScreenFrame>
   );
 }

@@ -1,11 +1,5 @@
 import { useState, type ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTexts } from "../../hooks/useTexts";
 import { AppText } from "../AppText";
@@ -13,6 +7,7 @@ import { commonTexts } from "../common.texts";
 import { OfflineStrip } from "../feedback/OfflineStrip";
 import { IconButton } from "../IconButton";
 import { AskInSheetContext } from "./SheetQuestion";
+import { ScrollingColumn } from "./ScrollingColumn";
 
 interface Props {
   title: string;
@@ -81,12 +76,9 @@ export function Sheet({
               {tall ? (
                 children
               ) : (
-                <ScrollView
-                  contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-                  keyboardShouldPersistTaps="handled"
-                >
+                <ScrollingColumn contentContainerClassName="gap-4 px-4 pb-4 pt-1">
                   {children}
-                </ScrollView>
+                </ScrollingColumn>
               )}
               {bottom ? (
                 <View className="gap-2 px-4 pb-4 pt-2">{bottom}</View>

@@ -24,7 +24,7 @@ export function DeskPurchaseRow({ purchase, onOpen }: Props): ReactNode {
     <RowCard
       leading={<PurposeIcon purpose={purpose} faded={state === "failed"} />}
       title={purchase.title}
-      detail={`${customerName || t.deletedAccount} · ${formatInstant(purchase.createdAt, language)}`}
+      detail={`${customerName || t.deletedAccount}\n${formatInstant(purchase.createdAt, language)}`}
       onPress={onOpen && (() => onOpen(id))}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">

@@ -56,7 +56,7 @@ export function TransferCard({ transfer, onOpenPurchase }: Props): ReactNode {
   const language = useLanguage();
   const { kind, purchaseId, method, name, destination } = transfer;
   const way = method
-    ? `${t.kinds[kind]} ${PAYMENT_METHOD_NAMES[method][language]}`
+    ? `${t.kinds[kind]} · ${PAYMENT_METHOD_NAMES[method][language]}`
     : t.kinds[kind];
 
   return (
