@@ -1,6 +1,7 @@
 import pg from "pg";
 import type { Logger } from "pino";
 import type { Clock } from "./clock";
+import { GatheringSocket } from "./gathering-socket";
 import { columnTypes, readRows } from "./rows";
 import { toQuery, type Statement } from "./sql";
 
@@ -37,26 +38,11 @@ export class Transaction extends Connection {
   private readonly followUps: (() => void)[] = [];
 
   constructor(
-    protected override readonly client: pg.PoolClient,
+    client: pg.PoolClient,
     /** One reading of the clock for all that the transaction writes. */
     readonly now: Date,
   ) {
     super(client);
-  }
-
-  /** Statements issued together leave in one packet: socket writes are the largest cost of a checkout. */
-  private gather(): pg.PoolClient {
-    const { stream } = this.client.connection;
-    if (!stream.writableCorked) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
-    return this.client;
-  }
-
-  protected override send(statement: Statement): Promise<pg.QueryArrayResult> {
-    this.gather();
-    return super.send(statement);
   }
 
   /** Sends a write without waiting for its reply. If it fails, so does the transaction. */
@@ -78,7 +64,7 @@ export class Transaction extends Connection {
   ): Promise<Result> {
     let result: Result;
     try {
-      this.track(this.gather().query("begin"));
+      this.track(this.client.query("begin"));
       result = await work(this);
       const { command } = await this.client.query("commit");
       if (command !== "COMMIT")
@@ -119,6 +105,7 @@ export function openPool(url: string, size: number, log: Logger): pg.Pool {
     connectionString: url,
     max: size,
     pipeline: true,
+    stream: () => new GatheringSocket(),
     types: columnTypes,
     idleTimeoutMillis: 60_000,
     // Compiling costs more than any of our statements takes.

@@ -1,19 +1,17 @@
 import { once } from "node:events";
-import http from "node:http";
 import type { Logger } from "pino";
 import type { Endpoint } from "@/contract/endpoint";
 import type { Authenticate } from "./api-router";
 import type { Clock } from "./clock";
 import { Database, openPool } from "./database";
 import { createHttpApp } from "./http-app";
+import { createHttpServer, drain } from "./http-server";
 import { startWorker } from "./jobs";
 import { createDigest } from "./keys";
 import type { Feature, Platform, Settings } from "./platform.interface";
 import { openSocketHub } from "./socket-hub";
 import { serveSockets } from "./socket-server";
 import { startSweeps, type Sweep } from "./sweeps";
-
-const SHUTDOWN_GRACE_MS = 15_000;
 
 export interface Server {
   platform: Platform;
@@ -45,27 +43,13 @@ export async function openPlatform(
   };
 }
 
-async function drain(server: http.Server): Promise<void> {
-  // A kept-alive connection that was busy stays open after its reply, unless it is closed again.
-  const idlers = setInterval(() => server.closeIdleConnections(), 50);
-  const stragglers = setTimeout(
-    () => server.closeAllConnections(),
-    SHUTDOWN_GRACE_MS,
-  );
-  await once(server.close(), "close");
-  clearInterval(idlers);
-  clearTimeout(stragglers);
-}
-
 export function assembleServer(
   platform: Platform,
   authenticate: Authenticate,
   features: Feature[],
 ): Server {
   const { db, log } = platform;
-  // Kept open longer than a proxy's usual 60 seconds: a new handshake is slow on a weak network.
-  const server = http.createServer(
-    { keepAliveTimeout: 65_000 },
+  const server = createHttpServer(
     createHttpApp(platform, authenticate, features),
   );
   const closeSockets = serveSockets(
