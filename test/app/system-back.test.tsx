@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { DeviceEventEmitter, Modal, Platform } from "react-native";
+import { DeviceEventEmitter, Keyboard, Modal, Platform } from "react-native";
 import { answerApi, tokensFor, user } from "./support/api-stand-in";
 import { launchApp } from "./support/launch-app";
 
@@ -69,9 +69,11 @@ test("a sheet asks its questions without opening a second one", async () => {
   fireEvent.press(screen.getByText("Retour"));
 
   fireEvent.changeText(screen.getByDisplayValue("Europe"), "Ailleurs");
+  const closeKeyboard = jest.spyOn(Keyboard, "dismiss");
   fireEvent.press(screen.getByLabelText("Fermer"));
   const discard = await screen.findByText("Abandonner");
   expect(openSheets()).toBe(1);
+  expect(closeKeyboard).toHaveBeenCalled();
   fireEvent.press(discard);
   expect(openSheets()).toBe(0);
 });

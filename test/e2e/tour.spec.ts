@@ -1,6 +1,6 @@
 import { isBeforeSignIn, ROUTES } from "../support/route-table";
 import { expect } from "./support/fixtures";
-import { flawsOn } from "./support/flaws";
+import { fieldsWithoutRoom, flawsOn } from "./support/flaws";
 import {
   goTo,
   LARGE,
@@ -44,6 +44,7 @@ for (const device of TOURS) {
       await expect(phone.page.locator("[aria-modal]"), file).toHaveCount(0);
       expect.soft(await flawsOn(phone.page), file).toEqual([]);
       await pictureWhole(phone, `${tour}/${pictureName(file)}`);
+      expect.soft(await fieldsWithoutRoom(phone.page), file).toEqual([]);
     }
 
     await phone.open("/auth/sign-in");
@@ -69,7 +70,9 @@ test("the inspection sees each kind of flaw", async ({ page }) => {
     <html lang="fr"><title>Flaws</title>
     <button style="width: 44px; height: 30px"></button>
     <p dir="auto" style="width: 40px">Yamoussoukro</p>
-    <p dir="auto">awaiting_payment</p>`);
+    <p dir="auto">awaiting_payment</p>
+    <input aria-label="Code" style="position: fixed; top: 700px; height: 44px">`);
+  expect(await fieldsWithoutRoom(page)).toEqual(["Code"]);
   expect((await flawsOn(page)).map((flaw) => flaw.split(":")[0])).toEqual([
     "button-name",
     "44×30 target",

@@ -1,5 +1,5 @@
-import { createContext, type ReactNode } from "react";
-import { View } from "react-native";
+import { createContext, useEffect, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 import { AppText } from "../AppText";
 
 /**
@@ -18,6 +18,8 @@ interface Props {
 }
 
 export function SheetQuestion({ title, detail, children }: Props): ReactNode {
+  // A small phone has no room for both.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <View className="gap-3 rounded-2xl bg-card p-4">
       <AppText role="alert" aria-live="polite" variant="cardTitle">

@@ -6,10 +6,11 @@ import { familyQuery } from "@/core/family/family.actions";
 import { recentPurchasesQuery } from "@/core/purchases/purchases.actions";
 import { AppText } from "@/presentation/components/AppText";
 import { commonTexts } from "@/presentation/components/common.texts";
-import { EmptyState } from "@/presentation/components/feedback/EmptyState";
 import { Loaded } from "@/presentation/components/feedback/Loaded";
+import { IconDisc } from "@/presentation/components/Icon";
 import { Screen } from "@/presentation/components/layout/Screen";
 import { Section } from "@/presentation/components/layout/Section";
+import { RowCard } from "@/presentation/components/RowCard";
 import { RequestRow } from "@/presentation/family/components/RequestRow";
 import { useRead } from "@/presentation/hooks/useRead";
 import { useTexts } from "@/presentation/hooks/useTexts";
@@ -50,7 +51,10 @@ export function HomeScreen(): ReactNode {
         <Loaded query={recent}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyState icon="receipt-outline" {...noActivity} />
+              <RowCard
+                leading={<IconDisc name="receipt-outline" color="muted" />}
+                {...noActivity}
+              />
             ) : (
               items.map((purchase) => (
                 <PurchaseRow key={purchase.id} purchase={purchase} />

@@ -61,3 +61,34 @@ export async function flawsOn(page: Page) {
     ...(await page.evaluate(measure, RAW_VALUE)),
   ];
 }
+
+const KEYBOARD_HEIGHT = 300;
+
+/** Takes a keyboard's height off the screen, and names the fields that no scrolling then brings into view. */
+export async function fieldsWithoutRoom(page: Page) {
+  const fields = page.locator("input, textarea").filter({ visible: true });
+  if ((await fields.count()) === 0) return [];
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+  const covered = await fields.evaluateAll((all) =>
+    all
+      .filter((field) =>
+        (document.querySelector("[aria-modal]") ?? document).contains(field),
+      )
+      .filter((field) => {
+        field.scrollIntoView({ block: "center" });
+        const box = field.getBoundingClientRect();
+        return [-22, 22].some(
+          (offset) =>
+            document.elementFromPoint(
+              box.x + box.width / 2,
+              box.y + box.height / 2 + offset,
+            ) !== field,
+        );
+      })
+      .map((field) => field.ariaLabel),
+  );
+  await page.setViewportSize({ width, height });
+  return covered;
+}
