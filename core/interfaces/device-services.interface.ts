@@ -10,4 +10,6 @@ export interface DeviceServices {
   /** Without it, stays are shown as a list alone. */
   MapView?: ComponentType<MapViewProps>;
   requestReview(): Promise<void>;
+  /** Drawn above every screen, for a service that has something of its own to show. */
+  Overlay?: ComponentType;
 }

@@ -6,12 +6,12 @@ import { DrawnMap } from "./DrawnMap";
 import { localPushGateway } from "./local-push-gateway";
 import { ReviewSheet, showReviewSheet } from "./ReviewSheet";
 
-registerApp(
-  {
-    ...deviceServices,
-    MapView: deviceServices.MapView ?? DrawnMap,
-    push: localPushGateway(deviceServices.push),
-    ...(Platform.OS === "web" && { requestReview: showReviewSheet }),
-  },
-  <ReviewSheet />,
-);
+registerApp({
+  ...deviceServices,
+  MapView: deviceServices.MapView ?? DrawnMap,
+  push: localPushGateway(deviceServices.push),
+  ...(Platform.OS === "web" && {
+    requestReview: showReviewSheet,
+    Overlay: ReviewSheet,
+  }),
+});

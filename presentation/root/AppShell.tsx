@@ -54,6 +54,7 @@ function Navigator(): ReactNode {
 }
 
 export function AppShell(): ReactNode {
+  const { Overlay } = useDeviceServices();
   useDeviceEvents();
   return (
     <QueryClientProvider client={queryClient}>
@@ -63,6 +64,7 @@ export function AppShell(): ReactNode {
           <View className="w-full max-w-phone flex-1 overflow-hidden bg-page">
             <Navigator />
             <ToastHost />
+            {Overlay && <Overlay />}
           </View>
         </View>
       </ThemeProvider>

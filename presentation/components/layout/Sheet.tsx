@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,6 +30,8 @@ export function Sheet({
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
   const [question, ask] = useState<ReactNode>();
+  // A notification can open another screen, which the sheet would cover.
+  const isScreenShown = useIsFocused();
   const bottom = question ?? footer;
 
   function close(): void {
@@ -38,6 +41,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isScreenShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
