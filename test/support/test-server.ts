@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { rm } from "node:fs/promises";
 import net from "node:net";
@@ -18,6 +18,9 @@ import { createSessions } from "@/server/features/auth/sessions.service";
 import { createLogger } from "@/server/platform/log";
 import { sql } from "@/server/platform/sql";
 import { apiClient, ok } from "./api-client";
+
+// Counted rather than drawn, so that no two of a benchmark's thousands of users share a number.
+let lastNumber = randomInt(10_000_000, 90_000_000);
 
 export async function freePort() {
   const probe = net.createServer().listen(0);
@@ -92,9 +95,7 @@ export async function startTestServer(options: Partial<DevOptions> = {}) {
     balance = 0,
     identifier = "",
   } = {}) {
-    identifier ||= `+22505${String(parseInt(randomUUID().slice(0, 8), 16))
-      .padStart(8, "0")
-      .slice(-8)}`;
+    identifier ||= `+22505${++lastNumber}`;
     const { user, ...firstTokens } = await sessions.open(identifier, "fr");
     await db.run(
       sql`update users set name = ${name}, country = 'FR', role = ${role} where id = ${user.id}`,
