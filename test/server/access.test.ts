@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { sql } from "@/server/platform/sql";
 import {
   endpointNameOf,
   EXAMPLE_NAMES,
@@ -77,6 +78,10 @@ async function expectNothingReadOrChanged(
   intrude: () => ReturnType<typeof replay>,
 ) {
   await server.advance({});
+  // A delayed job would leave the queue by itself, and look like the intruder's doing.
+  await expect
+    .poll(() => server.db.run(sql`select from graphile_worker.jobs`))
+    .toBe(0);
   const before = await storedRows(server);
   const replies = await intrude();
   await server.advance({});
