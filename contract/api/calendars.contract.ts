@@ -17,7 +17,6 @@ export const calendarDaySchema = z.object({
   available: z.boolean(),
   priceXof: z.number().int().nullable(),
 });
-export type CalendarDay = z.infer<typeof calendarDaySchema>;
 
 /** A night can be taken for several of these reasons at once. */
 const hostDaySchema = calendarDaySchema.extend({

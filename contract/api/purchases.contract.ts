@@ -25,7 +25,6 @@ export const END_REASONS = [
   "undeliverable",
   "cancelled",
 ] as const;
-export type EndReason = (typeof END_REASONS)[number];
 
 const descriptionSchema = z.object({
   title: z.string(),
